@@ -1,0 +1,1 @@
+export type LocalityRow = [latin: string, arabic: string, lat: number, lng: number];
