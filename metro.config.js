@@ -1,3 +1,12 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// No bundle imports these directories, and watching the Python environment is slow.
+const escapedRoot = path.join(__dirname, path.sep).replace(/\W/g, '\\$&');
+config.resolver.blockList = [config.resolver.blockList]
+  .flat()
+  .concat(new RegExp(`^${escapedRoot}(server|build|screenshots|test-results)[\\\\/]`));
+
+module.exports = config;

@@ -1,0 +1,48 @@
+import './tabStorage';
+
+import { createRoot } from 'react-dom/client';
+
+import { geocodeService } from '../../src/services/geocode';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { pressNotification } from '../fakes/fakeAlerts';
+import { startTrackerSimulation } from '../fakes/trackerSimulation';
+import { bindAppState, bindNetwork, defineFocusedInputGetter } from './browserBindings';
+import { createBrowserPhotoPicker } from './browserPhotoPicker';
+import { createBrowserSocketFactory } from './browserSocket';
+import { loadFonts } from './loadFonts';
+import { DevPanel } from './panel/DevPanel';
+import { persistPhoneSettings, readPhoneSettings } from './phoneSettingsStorage';
+import { PreviewApp } from './PreviewApp';
+
+const fakeServices = createFakeServices({
+  apiUrl: 'http://127.0.0.1:8000',
+  languageCode: 'fr',
+  ...window.top?.previewOptions,
+  ...readPhoneSettings(),
+});
+const { phone, apiUrl } = fakeServices;
+const services: FakeServices = {
+  ...fakeServices,
+  geocodeService,
+  openSocket: createBrowserSocketFactory(phone),
+  photoPicker: createBrowserPhotoPicker(phone),
+};
+
+persistPhoneSettings(phone);
+bindAppState(phone);
+bindNetwork(phone);
+defineFocusedInputGetter();
+startTrackerSimulation(phone);
+window.previewControl = { phone, pressNotification: index => pressNotification(phone, index) };
+
+loadFonts().then(() => {
+  createRoot(document.getElementById('root')!).render(<PreviewApp services={services} />);
+});
+
+const panelElement = window.parent.document.getElementById('dev-panel');
+if (panelElement !== null) {
+  // A new container on each load, because the panel's document outlives a reload of the phone.
+  const container = panelElement.ownerDocument.createElement('div');
+  panelElement.replaceChildren(container);
+  createRoot(container).render(<DevPanel phone={phone} apiUrl={apiUrl} />);
+}

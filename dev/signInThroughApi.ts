@@ -1,0 +1,34 @@
+import axios from 'axios';
+
+/** Returns the fake SMS sender's latest text to `phone`, or to any number without `phone`. */
+export async function readLatestSms(apiUrl: string, phone?: string): Promise<string | null> {
+  const response = await axios.get<{ text: string | null }>(`${apiUrl}/dev/sms`, {
+    params: { phone },
+    validateStatus: status => status === 200 || status === 404,
+  });
+  return response.data.text ?? null;
+}
+
+export async function readSignInCode(apiUrl: string, phone: string): Promise<string> {
+  const code = (await readLatestSms(apiUrl, phone))?.match(/\b\d{6}\b/)?.[0];
+  if (code === undefined) {
+    throw new Error(`The latest SMS to ${phone} contains no sign-in code`);
+  }
+  return code;
+}
+
+/** Runs the real sign-in exchange and returns the token. A new number needs `name`. */
+export async function signInThroughApi(
+  apiUrl: string,
+  phone: string,
+  name?: string,
+): Promise<string> {
+  await axios.post(`${apiUrl}/auth/code`, { phone });
+  const code = await readSignInCode(apiUrl, phone);
+  const response = await axios.post<{ token: string }>(`${apiUrl}/auth/verify`, {
+    phone,
+    code,
+    name,
+  });
+  return response.data.token;
+}
