@@ -1,0 +1,63 @@
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
+
+from houma.auth.models import AuthSession
+from houma.clock import get_current_time
+from houma.config import Settings
+from houma.errors import ApiError, ErrorCode
+from houma.users.models import Role, User
+
+TOKEN_LIFETIME = timedelta(days=30)
+TOKEN_ALGORITHM = "HS256"
+
+SELECT_SESSION_USER = (
+    select(User.id, User.roles)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"), User.banned_at.is_(None))
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    """The authenticated caller."""
+
+    id: UUID
+    roles: list[Role]
+    auth_session_id: UUID
+
+
+def issue_token(
+    session: Session,
+    settings: Settings,
+    user_id: UUID,
+    *,
+    device_model: str | None = None,
+    app_version: str | None = None,
+) -> str:
+    auth_session = AuthSession(
+        id=uuid4(),
+        user_id=user_id,
+        device_model=device_model,
+        app_version=app_version,
+        expires_at=get_current_time() + TOKEN_LIFETIME,
+    )
+    session.add(auth_session)
+    claims = {"sub": str(user_id), "jti": str(auth_session.id), "exp": auth_session.expires_at}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def authenticate_token(session: Session, settings: Settings, token: str) -> Principal:
+    try:
+        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid or expired") from None
+    auth_session_id = UUID(claims["jti"])
+    row = session.execute(SELECT_SESSION_USER, {"auth_session_id": auth_session_id}).first()
+    if row is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "token is revoked")
+    return Principal(id=row.id, roles=row.roles, auth_session_id=auth_session_id)

@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from houma.errors import NotFoundError
+from houma.realtime.events import RestaurantUpdatedEvent
+from houma.realtime.outbox import queue_event
+from houma.restaurants.models import RestaurantMember
+
+
+def get_member_or_raise(session: Session, restaurant_id: UUID, user_id: UUID) -> RestaurantMember:
+    member = session.get(RestaurantMember, user_id)
+    if member is None or member.restaurant_id != restaurant_id:
+        raise NotFoundError("restaurant", restaurant_id)
+    return member
+
+
+def list_member_ids(session: Session, restaurant_id: UUID) -> list[UUID]:
+    statement = select(RestaurantMember.user_id).filter_by(restaurant_id=restaurant_id)
+    return list(session.scalars(statement))
+
+
+def queue_restaurant_update(session: Session, restaurant_id: UUID) -> None:
+    event = RestaurantUpdatedEvent(restaurant_id=restaurant_id)
+    queue_event(session, event, user_ids=list_member_ids(session, restaurant_id))
