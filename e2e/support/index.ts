@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export * from './api';
+export * from './factories';
+export * from './fixtures';
+export * from './orders';
+export * from './phone';
