@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from houma.errors import NotFoundError
 from houma.realtime.events import RestaurantUpdatedEvent
 from houma.realtime.outbox import queue_event
-from houma.restaurants.models import RestaurantMember
+from houma.restaurants.models import Restaurant, RestaurantMember
 
 
 def get_member_or_raise(session: Session, restaurant_id: UUID, user_id: UUID) -> RestaurantMember:
@@ -24,3 +24,16 @@ def list_member_ids(session: Session, restaurant_id: UUID) -> list[UUID]:
 def queue_restaurant_update(session: Session, restaurant_id: UUID) -> None:
     event = RestaurantUpdatedEvent(restaurant_id=restaurant_id)
     queue_event(session, event, user_ids=list_member_ids(session, restaurant_id))
+
+
+def lock_restaurant(session: Session, restaurant_id: UUID) -> Restaurant:
+    # FOR NO KEY UPDATE lets other transactions insert orders that reference the restaurant.
+    return session.get_one(
+        Restaurant, restaurant_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+def lock_own_restaurant(session: Session, restaurant_id: UUID, user_id: UUID) -> Restaurant:
+    """Lock the restaurant for an edit by `user_id`, who must be a member."""
+    get_member_or_raise(session, restaurant_id, user_id)
+    return lock_restaurant(session, restaurant_id)

@@ -1,0 +1,34 @@
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from houma.menus.models import MenuCategory, MenuItem
+from houma.restaurants.models import Restaurant
+from houma.restaurants.search_terms import build_search_vector
+
+SUMMARY_CATEGORY_COUNT = 3
+
+
+def refresh_menu_summary(session: Session, restaurant: Restaurant) -> None:
+    """Derive the list's columns from the name and the menu of a locked or new restaurant."""
+    items = session.execute(
+        select(
+            MenuItem.name,
+            MenuItem.photo_id,
+            MenuItem.available,
+            MenuCategory.name.label("category_name"),
+        )
+        .join(MenuCategory)
+        .where(MenuItem.restaurant_id == restaurant.id)
+        .order_by(MenuCategory.sort, MenuCategory.id, MenuItem.sort, MenuItem.id)
+    ).all()
+    available_items = [item for item in items if item.available]
+    category_names = list(dict.fromkeys(item.category_name for item in items))
+
+    restaurant.menu_version += 1
+    restaurant.category_names = category_names[:SUMMARY_CATEGORY_COUNT]
+    restaurant.cover_photo_id = next(
+        (item.photo_id for item in available_items if item.photo_id), None
+    )
+    restaurant.search_vector = build_search_vector(
+        [restaurant.name, *(item.name for item in available_items)]
+    )

@@ -1,0 +1,28 @@
+"""Spellings and translations that search treats as one word. The list is model-labelled."""
+
+SYNONYM_GROUPS = [
+    "tajine tajines tagine tagines tajin طاجين طجين طواجن",
+    "couscous kouskous seksou كسكس كسكسو سكسو",
+    "harira hrira حريرة",
+    "pastilla bastilla bstila bestila بسطيلة",
+    "kefta kafta kofta كفتة",
+    "msemen msemmen msamen مسمن",
+    "baghrir beghrir بغرير",
+    "harcha harsha حرشة",
+    "rfissa trid رفيسة",
+    "tanjia tangia طنجية",
+    "bissara bessara بيصارة",
+    "brochette brochettes skewers قطبان",
+    "chawarma shawarma chaouarma شاورما شوارما",
+    "pizza pizzas بيتزا",
+    "tacos طاكوس تاكوس",
+    "burger burgers hamburger برغر برجر",
+    "sandwich sandwichs sandwiches bocadillo bocadillos سندويش بوكاديو",
+    "poulet chicken djaj دجاج",
+    "poisson poissons fish hout سمك حوت",
+    "sardine sardines سردين",
+    "salade salades salad سلطة شلاضة",
+    "jus juice عصير",
+    "thé tea atay شاي أتاي",
+    "café coffee قهوة",
+]
