@@ -124,12 +124,24 @@ def upgrade() -> None:
         sa.Column("paused_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("consecutive_timeout_count", sa.Integer(), nullable=False),
         sa.Column("hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("dated_schedules", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "weekly_open_minutes", postgresql.INT4MULTIRANGE(), server_default="{}", nullable=False
+        ),
+        sa.Column(
+            "dated_minutes", postgresql.INT4MULTIRANGE(), server_default="{}", nullable=False
+        ),
+        sa.Column(
+            "dated_open_minutes", postgresql.INT4MULTIRANGE(), server_default="{}", nullable=False
+        ),
         sa.Column("pickup_enabled", sa.Boolean(), nullable=False),
         sa.Column("self_delivery_enabled", sa.Boolean(), nullable=False),
         sa.Column("min_order_mad", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("avg_prep_min", sa.Integer(), nullable=False),
         sa.Column("menu_version", sa.Integer(), nullable=False),
         sa.Column("cover_photo_id", sa.Uuid(), nullable=True),
+        sa.Column("category_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
         sa.CheckConstraint(
             "verification <> 'verified' OR zone_id IS NOT NULL",
             name=op.f("ck_restaurants_verified_zone"),
@@ -148,6 +160,14 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gist",
         postgresql_where="verification = 'verified' AND is_open AND NOT is_suspended",
+    )
+    op.create_index(
+        op.f("ix_restaurants_search_vector"),
+        "restaurants",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(op.f("ix_restaurants_zone_id"), "restaurants", ["zone_id"], unique=False)
     op.create_table(
@@ -284,6 +304,47 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_photos_restaurant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(
+        op.f("ix_photos_expires_at"),
+        "photos",
+        ["expires_at"],
+        unique=False,
+        postgresql_where="expires_at IS NOT NULL",
+    )
+    op.create_index(op.f("ix_photos_restaurant_id"), "photos", ["restaurant_id"], unique=False)
+    op.create_table(
+        "restaurant_invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("role", sa.Enum("owner", "staff", name="memberrole"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"],
+            ["restaurants.id"],
+            name=op.f("fk_restaurant_invitations_restaurant_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_restaurant_invitations")),
+        sa.UniqueConstraint(
+            "phone", "restaurant_id", name=op.f("uq_restaurant_invitations_phone_restaurant_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_restaurant_invitations_restaurant_id"),
+        "restaurant_invitations",
+        ["restaurant_id"],
+        unique=False,
+    )
+    op.create_table(
         "restaurant_members",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("restaurant_id", sa.Uuid(), nullable=False),
@@ -390,6 +451,7 @@ def upgrade() -> None:
         sa.Column("available", sa.Boolean(), nullable=False),
         sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
         sa.CheckConstraint("price_mad >= 0", name=op.f("ck_menu_items_price_range")),
         sa.ForeignKeyConstraint(
             ["category_id"],
@@ -397,12 +459,14 @@ def upgrade() -> None:
             name=op.f("fk_menu_items_category_id"),
             ondelete="CASCADE",
         ),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_menu_items_photo_id")),
         sa.ForeignKeyConstraint(
             ["restaurant_id"], ["restaurants.id"], name=op.f("fk_menu_items_restaurant_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
     )
     op.create_index(op.f("ix_menu_items_category_id"), "menu_items", ["category_id"], unique=False)
+    op.create_index(op.f("ix_menu_items_photo_id"), "menu_items", ["photo_id"], unique=False)
     op.create_index(
         op.f("ix_menu_items_restaurant_id"), "menu_items", ["restaurant_id"], unique=False
     )
