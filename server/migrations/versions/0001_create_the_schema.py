@@ -185,6 +185,18 @@ def upgrade() -> None:
         op.f("ix_menu_categories_restaurant_id"), "menu_categories", ["restaurant_id"], unique=False
     )
     op.create_table(
+        "order_counters",
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"],
+            ["restaurants.id"],
+            name=op.f("fk_order_counters_restaurant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("restaurant_id", name=op.f("pk_order_counters")),
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), nullable=False),
@@ -223,6 +235,22 @@ def upgrade() -> None:
         ),
         sa.Column("status_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("prep_min", sa.Integer(), nullable=True),
+        sa.Column(
+            "reason_code",
+            sa.Enum(
+                "item_sold_out",
+                "too_busy",
+                "closing",
+                "no_courier",
+                "not_collected",
+                "customer_absent",
+                "customer_refused",
+                "accept_timeout",
+                "other",
+                name="reasoncode",
+            ),
+            nullable=True,
+        ),
         sa.Column("reason", sa.Text(), nullable=True),
         sa.Column(
             "cancelled_by",
@@ -232,15 +260,20 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("accept_deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_sms_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ready_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("late_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "dispatch", sa.Enum("platform", "self", "none", name="dispatchmode"), nullable=False
         ),
         sa.Column("dispatch_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("dispatch_round", sa.Integer(), nullable=False),
         sa.Column("no_courier_alert_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_alert_dismissed", sa.Boolean(), nullable=False),
         sa.Column("courier_id", sa.Uuid(), nullable=True),
         sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_courier_offline", sa.Boolean(), nullable=False),
         sa.Column("courier_lat", sa.Double(), nullable=True),
         sa.Column("courier_lng", sa.Double(), nullable=True),
         sa.Column("courier_heading", sa.Double(), nullable=True),
@@ -272,6 +305,20 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_orders_active",
+        "orders",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where="completed_at IS NULL",
+    )
+    op.create_index(
+        "ix_orders_active_customer",
+        "orders",
+        ["customer_id"],
+        unique=False,
+        postgresql_where="completed_at IS NULL",
+    )
+    op.create_index(
         op.f("ix_orders_courier_id_completed_at_id"),
         "orders",
         ["courier_id", "completed_at", "id"],
@@ -289,6 +336,13 @@ def upgrade() -> None:
         ["dispatch_due_at"],
         unique=False,
         postgresql_where="dispatch_due_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_orders_owner_sms_due_at"),
+        "orders",
+        ["owner_sms_due_at"],
+        unique=False,
+        postgresql_where="owner_sms_due_at IS NOT NULL",
     )
     op.create_index(
         "ix_orders_placed",
@@ -384,6 +438,12 @@ def upgrade() -> None:
         sa.Column("is_suspended", sa.Boolean(), nullable=False),
         sa.Column("suspension_reason", sa.Text(), nullable=True),
         sa.Column("online", sa.Boolean(), nullable=False),
+        sa.Column(
+            "offline_reason",
+            sa.Enum("offers_expired", "position_stale", "suspended", name="offlinereason"),
+            nullable=True,
+        ),
+        sa.Column("consecutive_expiry_count", sa.Integer(), nullable=False),
         sa.Column("last_lat", sa.Double(), nullable=True),
         sa.Column("last_lng", sa.Double(), nullable=True),
         sa.Column("last_fix_at", sa.DateTime(timezone=True), nullable=True),
@@ -408,6 +468,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_couriers")),
         sa.UniqueConstraint("active_order_id", name=op.f("uq_couriers_active_order_id")),
+    )
+    op.create_index(
+        op.f("ix_couriers_last_fix_at"),
+        "couriers",
+        ["last_fix_at"],
+        unique=False,
+        postgresql_where="online",
     )
     op.create_index(
         op.f("ix_couriers_position"),
@@ -475,6 +542,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
         sa.Column("courier_id", sa.Uuid(), nullable=False),
+        sa.Column("dispatch_round", sa.Integer(), nullable=False),
         sa.Column(
             "state",
             sa.Enum("offered", "accepted", "declined", "expired", name="offerstate"),
