@@ -1,8 +1,11 @@
 import axios from 'axios';
 
+// The preview's offline switch blocks XMLHttpRequest, and must not affect these calls.
+const httpClient = axios.create({ adapter: 'fetch' });
+
 /** Returns the fake SMS sender's latest text to `phone`, or to any number without `phone`. */
 export async function readLatestSms(apiUrl: string, phone?: string): Promise<string | null> {
-  const response = await axios.get<{ text: string | null }>(`${apiUrl}/dev/sms`, {
+  const response = await httpClient.get<{ text: string | null }>(`${apiUrl}/dev/sms`, {
     params: { phone },
     validateStatus: status => status === 200 || status === 404,
   });
@@ -23,9 +26,9 @@ export async function signInThroughApi(
   phone: string,
   name?: string,
 ): Promise<string> {
-  await axios.post(`${apiUrl}/auth/code`, { phone });
+  await httpClient.post(`${apiUrl}/auth/code`, { phone });
   const code = await readSignInCode(apiUrl, phone);
-  const response = await axios.post<{ token: string }>(`${apiUrl}/auth/verify`, {
+  const response = await httpClient.post<{ token: string }>(`${apiUrl}/auth/verify`, {
     phone,
     code,
     name,

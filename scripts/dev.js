@@ -15,8 +15,8 @@ Ctrl-C stops everything.
 const { result } = concurrently(
   [
     { name: 'api', command: 'poetry -C server run python -m dev.api' },
-    { name: 'worker', command: 'poetry -C server run celery -A dev.worker worker --pool=solo' },
-    { name: 'beat', command: 'poetry -C server run celery -A dev.worker beat' },
+    { name: 'worker', command: 'poetry -C server run celery -q -A dev.worker worker --pool=solo' },
+    { name: 'beat', command: 'poetry -C server run celery -q -A dev.worker beat' },
     { name: 'metro', command: 'expo start --port 8081', env: EXPO_ENVIRONMENT },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['auto'], padPrefix: true },
