@@ -1,0 +1,84 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+
+import { colors, radius, sizes, spacing } from '../../theme';
+import { Icon, type IconName } from '../base/Icon';
+import { Text } from '../base/Text';
+import { Touchable } from '../base/Touchable';
+
+type ChipProps = Pick<ViewProps, 'onLayout'> & {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  icon?: IconName;
+  /** 'checkbox' for a chip that toggles independently of its neighbours. */
+  role?: 'radio' | 'checkbox';
+};
+
+export function Chip({ label, isSelected, onPress, icon, role = 'radio', onLayout }: ChipProps) {
+  const foreground = isSelected ? 'textInverse' : 'textPrimary';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      onLayout={onLayout}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={18} color={foreground} />}
+        <Text variant="label" weight={isSelected ? 'semiBold' : 'medium'} color={foreground}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+type ChipGroupProps = { accessibilityLabel: string; children: ReactNode };
+
+/** A few chips that share the width and wrap. */
+export function ChipGroup({ accessibilityLabel, children }: ChipGroupProps) {
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.group}>
+      {children}
+    </View>
+  );
+}
+
+/** Any number of chips on one scrolling line, with the screen margin at both ends. */
+export function ChipRow({
+  children,
+  ref,
+}: Pick<ComponentProps<typeof ScrollView>, 'children' | 'ref'>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      ref={ref}
+    >
+      <View style={styles.rowContent}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 40,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.full,
+    backgroundColor: colors.surfaceVariant,
+  },
+  selected: { backgroundColor: colors.primary },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  row: { flexGrow: 0, flexShrink: 0 },
+  rowContent: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

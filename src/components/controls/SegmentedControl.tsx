@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, shadows, sizes, spacing } from '../../theme';
+import { Icon, type IconName } from '../base/Icon';
+import { Text } from '../base/Text';
+import { Touchable } from '../base/Touchable';
+
+type SegmentedControlProps<Value> = {
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const foreground = isSelected ? 'textPrimary' : 'textSecondary';
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.thumb]}>
+              {option.icon && <Icon name={option.icon} color={foreground} />}
+              <Text
+                variant="label"
+                weight={isSelected ? 'semiBold' : 'medium'}
+                color={foreground}
+                align="center"
+                style={styles.label}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radius.full, backgroundColor: colors.divider },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+  },
+  thumb: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  label: { flexShrink: 1 },
+});

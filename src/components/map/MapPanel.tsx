@@ -1,0 +1,84 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radius, shadows, sizes, spacing } from '../../theme';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { Touchable } from '../base/Touchable';
+import { ScreenFooter } from '../screen/ScreenFooter';
+import { useBottomInset } from '../screen/useBottomInset';
+import { SheetHandle } from '../sheets/SheetHandle';
+
+const SWIPE_DISTANCE = 16;
+
+type MapPanelProps = {
+  children: ReactNode;
+  /** Stays visible when the content scrolls. */
+  footer?: ReactNode;
+  /** Revealed by a press on its label or by a swipe up. */
+  details?: { label: string; content: ReactNode };
+};
+
+/** The persistent panel under a MapArea. It is as tall as its content, then scrolls. */
+export function MapPanel({ children, footer, details }: MapPanelProps) {
+  const bottomInset = useBottomInset();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const swipe = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_, { dy }) => (isExpanded ? dy : -dy) > SWIPE_DISTANCE,
+        onPanResponderGrant: () => setIsExpanded(!isExpanded),
+        onShouldBlockNativeResponder: () => false,
+      }),
+    [isExpanded],
+  );
+  const paddingBottom = footer ? spacing.xs : Math.max(bottomInset, spacing.lg);
+
+  return (
+    <View style={styles.panel} {...(details && swipe.panHandlers)}>
+      <SheetHandle />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+        {details && (
+          <Touchable
+            aria-label={details.label}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={styles.toggle}
+          >
+            <Text variant="label">{details.label}</Text>
+            <Icon
+              name={isExpanded ? 'chevron-down' : 'chevron-up'}
+              size={22}
+              color="textSecondary"
+            />
+          </Touchable>
+        )}
+        {isExpanded && details?.content}
+      </ScrollView>
+      {footer ? <ScreenFooter isFlat>{footer}</ScreenFooter> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.footer,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.sm,
+  },
+});

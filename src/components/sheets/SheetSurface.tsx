@@ -1,0 +1,137 @@
+import NativeSheet, { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, durationsMs, opacities, radius, spacing } from '../../theme';
+import { SheetContent, type SheetContentProps } from './SheetContent';
+import { useIsTopSheet } from './SheetProvider';
+
+const ANIMATION = { duration: durationsMs.enter, easing: Easing.out(Easing.cubic) };
+
+// The library takes a footer component type; a new type on each render would remount the footer.
+const FooterContext = createContext<ReactNode>(null);
+
+function PinnedFooter(props: BottomSheetFooterProps) {
+  return <BottomSheetFooter {...props}>{useContext(FooterContext)}</BottomSheetFooter>;
+}
+
+type SheetSurfaceProps = { isOpen: boolean; onClose: () => void; content: SheetContentProps };
+
+export function SheetSurface({ isOpen, onClose, content }: SheetSurfaceProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<NativeSheet>(null);
+  const isTopSheet = useIsTopSheet(isOpen);
+  const [swipeCloseCount, setSwipeCloseCount] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.value, [-1, 0], [0, opacities.scrim], 'clamp'),
+  }));
+
+  useEffect(() => {
+    if (!isOpen) {
+      sheet.current?.forceClose();
+    } else if (swipeCloseCount > 0) {
+      // The caller kept `isOpen` after a swipe, for example to ask about unsaved text.
+      sheet.current?.expand();
+    }
+  }, [isOpen, swipeCloseCount]);
+
+  useEffect(() => {
+    if (!isTopSheet) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isTopSheet, onClose]);
+
+  function handleSwipeClose() {
+    if (isOpen) {
+      onClose();
+      setSwipeCloseCount(count => count + 1);
+    }
+  }
+
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const footer = content.footer ? (
+    <View
+      style={[styles.footer, { paddingBottom }]}
+      onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {content.footer}
+    </View>
+  ) : null;
+
+  return (
+    <View
+      role="dialog"
+      aria-label={content.title}
+      aria-modal={isTopSheet}
+      aria-hidden={!isTopSheet}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.inactive]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t('actions.close')}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <FooterContext value={footer}>
+        <NativeSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animationConfigs={ANIMATION}
+          topInset={insets.top + spacing.xl}
+          enablePanDownToClose
+          enableBlurKeyboardOnGesture
+          keyboardBlurBehavior="restore"
+          handleComponent={null}
+          backgroundComponent={null}
+          footerComponent={PinnedFooter}
+          onClose={handleSwipeClose}
+          style={styles.sheet}
+        >
+          <SheetContent
+            {...content}
+            paddingBottom={footer ? footerHeight + spacing.xs : paddingBottom}
+          />
+        </NativeSheet>
+      </FooterContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inactive: { pointerEvents: 'none' },
+  scrim: { backgroundColor: colors.surfaceInverse },
+  sheet: {
+    overflow: 'hidden',
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+  },
+});
