@@ -18,9 +18,14 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("code_hmac", sa.LargeBinary(), nullable=False),
         sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_sent", sa.Boolean(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_created_at"), "sign_in_codes", ["created_at"], unique=False
     )
     op.create_index(op.f("ix_sign_in_codes_phone"), "sign_in_codes", ["phone"], unique=False)
     op.create_table(
@@ -419,6 +424,122 @@ def upgrade() -> None:
         op.f("ix_restaurant_members_restaurant_id"),
         "restaurant_members",
         ["restaurant_id"],
+        unique=False,
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "restaurant_approved",
+                "restaurant_rejected",
+                "restaurant_suspended",
+                "restaurant_restored",
+                "restaurant_pin_moved",
+                "restaurant_zone_changed",
+                "courier_approved",
+                "courier_rejected",
+                "courier_suspended",
+                "courier_restored",
+                "user_banned",
+                "user_unbanned",
+                "zone_created",
+                "zone_updated",
+                "zone_deleted",
+                "order_cancelled",
+                "order_delivery_confirmed",
+                "order_reassigned",
+                "cash_adjusted",
+                name="auditaction",
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("admin_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=True),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("zone_name", sa.Text(), nullable=True),
+        sa.Column("amount_mad", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["admin_id"], ["users.id"], name=op.f("fk_audit_entries_admin_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_audit_entries_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_audit_entries_restaurant_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_admin_id"), "audit_entries", ["admin_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_order_id"), "audit_entries", ["order_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_restaurant_id"), "audit_entries", ["restaurant_id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_user_id"), "audit_entries", ["user_id"], unique=False)
+    op.create_table(
+        "cash_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("courier_id", sa.Uuid(), nullable=True),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("payment", "refund", "adjustment", name="paymentkind"), nullable=False
+        ),
+        sa.Column("amount_mad", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("recorded_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "CASE kind WHEN 'payment' THEN amount_mad >= 0 WHEN 'refund' THEN amount_mad < 0 ELSE amount_mad <> 0 END",
+            name=op.f("ck_cash_payments_amount_sign"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["courier_id"],
+            ["users.id"],
+            name=op.f("fk_cash_payments_courier_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_cash_payments_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["recorded_by_id"],
+            ["users.id"],
+            name=op.f("fk_cash_payments_recorded_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_cash_payments_restaurant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_payments")),
+        sa.UniqueConstraint(
+            "courier_id",
+            "restaurant_id",
+            "idempotency_key",
+            name=op.f("uq_cash_payments_courier_id_restaurant_id_idempotency_key"),
+        ),
+        sa.UniqueConstraint(
+            "order_id", "courier_id", name=op.f("uq_cash_payments_order_id_courier_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_cash_payments_recorded_by_id"), "cash_payments", ["recorded_by_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cash_payments_restaurant_id_courier_id_created_at_id"),
+        "cash_payments",
+        ["restaurant_id", "courier_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
