@@ -1,0 +1,2117 @@
+// @ts-nocheck
+// Generated from server/openapi.json by `npm run api:generate`.
+
+export type ClientOptions = {
+    baseURL: `${string}://${string}` | (string & {});
+};
+
+/**
+ * AdjustmentCreate
+ */
+export type AdjustmentCreate = {
+    /**
+     * Courierid
+     */
+    courierId: string;
+    /**
+     * Restaurantid
+     */
+    restaurantId: string;
+    /**
+     * Amountmad
+     *
+     * Subtracted from what the courier owes. A negative amount adds to it.
+     */
+    amountMad: number;
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * AdminReason
+ */
+export type AdminReason = {
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * AdminRestaurantPage
+ */
+export type AdminRestaurantPage = {
+    /**
+     * Items
+     */
+    items: Array<AdminRestaurantRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * AdminRestaurantRead
+ */
+export type AdminRestaurantRead = {
+    verification: Verification;
+    /**
+     * Appliedat
+     */
+    appliedAt: string;
+    /**
+     * Rejectionreason
+     */
+    rejectionReason: string | null;
+    /**
+     * Issuspended
+     */
+    isSuspended: boolean;
+    /**
+     * Suspensionreason
+     */
+    suspensionReason: string | null;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Addresstext
+     */
+    addressText: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Isopen
+     */
+    isOpen: boolean;
+    /**
+     * Minordermad
+     */
+    minOrderMad: number;
+    /**
+     * Avgprepmin
+     */
+    avgPrepMin: number;
+    zone: ZoneSummary | null;
+    suggestedZone: ZoneSummary | null;
+    owner: Contact | null;
+    /**
+     * Members
+     */
+    members: Array<MemberContact>;
+};
+
+/**
+ * AdminZoneList
+ */
+export type AdminZoneList = {
+    /**
+     * Items
+     */
+    items: Array<AdminZoneRead>;
+};
+
+/**
+ * AdminZoneRead
+ */
+export type AdminZoneRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Centerlat
+     */
+    centerLat: number;
+    /**
+     * Centerlng
+     */
+    centerLng: number;
+    /**
+     * Radiuskm
+     */
+    radiusKm: number;
+    /**
+     * Deliveryfeemad
+     */
+    deliveryFeeMad: number;
+    /**
+     * Restaurantcount
+     */
+    restaurantCount: number;
+};
+
+/**
+ * AuditAction
+ */
+export type AuditAction = 'restaurant_approved' | 'restaurant_rejected' | 'restaurant_suspended' | 'restaurant_restored' | 'restaurant_pin_moved' | 'restaurant_zone_changed' | 'courier_approved' | 'courier_rejected' | 'courier_suspended' | 'courier_restored' | 'user_banned' | 'user_unbanned' | 'zone_created' | 'zone_updated' | 'zone_deleted' | 'order_cancelled' | 'order_delivery_confirmed' | 'order_reassigned' | 'cash_adjusted';
+
+/**
+ * AuditEntryPage
+ */
+export type AuditEntryPage = {
+    /**
+     * Items
+     */
+    items: Array<AuditEntryRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * AuditEntryRead
+ */
+export type AuditEntryRead = {
+    /**
+     * Id
+     */
+    id: string;
+    action: AuditAction;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Adminname
+     */
+    adminName: string | null;
+    /**
+     * Userid
+     */
+    userId: string | null;
+    /**
+     * Username
+     */
+    userName: string | null;
+    /**
+     * Restaurantid
+     */
+    restaurantId: string | null;
+    /**
+     * Restaurantname
+     */
+    restaurantName: string | null;
+    /**
+     * Orderid
+     */
+    orderId: string | null;
+    /**
+     * Ordernumber
+     */
+    orderNumber: number | null;
+    /**
+     * Zonename
+     */
+    zoneName: string | null;
+    /**
+     * Amountmad
+     */
+    amountMad: number | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+};
+
+/**
+ * Contact
+ */
+export type Contact = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+};
+
+/**
+ * CounterPaymentCreate
+ */
+export type CounterPaymentCreate = {
+    /**
+     * Orderid
+     */
+    orderId: string;
+    /**
+     * Courierid
+     */
+    courierId: string;
+};
+
+/**
+ * CounterPaymentList
+ */
+export type CounterPaymentList = {
+    /**
+     * Orderids
+     */
+    orderIds: Array<string>;
+};
+
+/**
+ * EarningsRead
+ */
+export type EarningsRead = {
+    /**
+     * Deliverycount
+     */
+    deliveryCount: number;
+    /**
+     * Collectedmad
+     */
+    collectedMad: number;
+    /**
+     * Keptmad
+     */
+    keptMad: number;
+    /**
+     * Owedmad
+     */
+    owedMad: number;
+    /**
+     * Paidmad
+     */
+    paidMad: number;
+    /**
+     * Balancemad
+     *
+     * Delivered subtotals minus payments. Negative when the restaurant owes.
+     */
+    balanceMad: number;
+    /**
+     * Advancemad
+     *
+     * Counter payments for deliveries in progress.
+     */
+    advanceMad: number;
+    /**
+     * Duemad
+     *
+     * balanceMad + advanceMad: the limit of a payment or, if negative, a refund.
+     */
+    dueMad: number;
+    /**
+     * Firstdate
+     */
+    firstDate: string;
+    /**
+     * Lastdate
+     */
+    lastDate: string;
+};
+
+/**
+ * ErrorBody
+ */
+export type ErrorBody = {
+    code: ErrorCode;
+    /**
+     * Message
+     */
+    message: string;
+    /**
+     * Details
+     */
+    details?: {
+        [key: string]: unknown;
+    } | null;
+};
+
+/**
+ * ErrorCode
+ *
+ * Every code that the API returns, with its HTTP status. The app translates the code.
+ */
+export type ErrorCode = 'unauthenticated' | 'forbidden' | 'not_found' | 'method_not_allowed' | 'request_too_large' | 'invalid_input' | 'app_version_unsupported' | 'rate_limited' | 'internal_error' | 'service_unavailable' | 'account_banned' | 'invalid_phone' | 'code_incorrect' | 'code_expired' | 'code_attempts_exhausted' | 'name_required' | 'sms_unavailable' | 'address_limit_reached' | 'restaurant_closed' | 'basket_changed' | 'idempotency_key_reused' | 'too_many_active_orders' | 'pickup_unavailable' | 'outside_delivery_area' | 'below_minimum_order' | 'cash_change_too_low' | 'order_state_conflict' | 'reason_required' | 'cash_not_confirmed' | 'self_delivery_disabled' | 'courier_already_verified' | 'courier_not_verified' | 'courier_suspended' | 'courier_offline' | 'offer_closed' | 'zone_has_restaurants' | 'payment_exceeds_balance' | 'payment_key_reused' | 'counter_payment_unavailable' | 'deletion_active_order' | 'deletion_cash_balance' | 'deletion_restaurant_active_order' | 'deletion_restaurant_cash_balance' | 'deletion_last_admin' | 'application_not_pending' | 'suspension_conflict' | 'restaurant_has_no_owner' | 'ban_active_order' | 'ban_admin';
+
+/**
+ * JobPage
+ */
+export type JobPage = {
+    /**
+     * Items
+     */
+    items: Array<JobRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * JobRead
+ */
+export type JobRead = {
+    /**
+     * Orderid
+     */
+    orderId: string;
+    /**
+     * Ordernumber
+     */
+    orderNumber: number;
+    /**
+     * Restaurantid
+     */
+    restaurantId: string;
+    /**
+     * Restaurantname
+     */
+    restaurantName: string;
+    /**
+     * Completedat
+     */
+    completedAt: string;
+    /**
+     * Isfailed
+     */
+    isFailed: boolean;
+    /**
+     * Feemad
+     */
+    feeMad: number;
+    /**
+     * Owedmad
+     */
+    owedMad: number;
+};
+
+/**
+ * MemberContact
+ */
+export type MemberContact = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    role: MemberRole;
+};
+
+/**
+ * MemberRole
+ */
+export type MemberRole = 'owner' | 'staff';
+
+/**
+ * ModeTakings
+ */
+export type ModeTakings = {
+    mode: TakingsMode;
+    /**
+     * Ordercount
+     */
+    orderCount: number;
+    /**
+     * Takingsmad
+     */
+    takingsMad: number;
+};
+
+/**
+ * PaymentCreate
+ */
+export type PaymentCreate = {
+    /**
+     * Amountmad
+     */
+    amountMad: number;
+};
+
+/**
+ * PaymentKind
+ */
+export type PaymentKind = 'payment' | 'refund' | 'adjustment';
+
+/**
+ * PaymentPage
+ */
+export type PaymentPage = {
+    /**
+     * Items
+     */
+    items: Array<PaymentRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * PaymentRead
+ */
+export type PaymentRead = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: PaymentKind;
+    /**
+     * Amountmad
+     *
+     * Subtracted from what the courier owes.
+     */
+    amountMad: number;
+    /**
+     * Orderid
+     */
+    orderId: string | null;
+    /**
+     * Ordernumber
+     */
+    orderNumber: number | null;
+    /**
+     * Reason
+     */
+    reason: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * PeriodUnit
+ */
+export type PeriodUnit = 'day' | 'week' | 'month';
+
+/**
+ * PinUpdate
+ */
+export type PinUpdate = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Addresstext
+     */
+    addressText?: string | null;
+};
+
+/**
+ * StatementPage
+ */
+export type StatementPage = {
+    /**
+     * Items
+     */
+    items: Array<StatementRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * StatementRead
+ */
+export type StatementRead = {
+    /**
+     * Deliverycount
+     */
+    deliveryCount: number;
+    /**
+     * Collectedmad
+     */
+    collectedMad: number;
+    /**
+     * Keptmad
+     */
+    keptMad: number;
+    /**
+     * Owedmad
+     */
+    owedMad: number;
+    /**
+     * Paidmad
+     */
+    paidMad: number;
+    /**
+     * Balancemad
+     *
+     * Delivered subtotals minus payments. Negative when the restaurant owes.
+     */
+    balanceMad: number;
+    /**
+     * Advancemad
+     *
+     * Counter payments for deliveries in progress.
+     */
+    advanceMad: number;
+    /**
+     * Duemad
+     *
+     * balanceMad + advanceMad: the limit of a payment or, if negative, a refund.
+     */
+    dueMad: number;
+    /**
+     * Courierid
+     */
+    courierId: string;
+    /**
+     * Couriername
+     */
+    courierName: string;
+    /**
+     * Restaurantid
+     */
+    restaurantId: string;
+    /**
+     * Restaurantname
+     */
+    restaurantName: string;
+};
+
+/**
+ * TakingsMode
+ */
+export type TakingsMode = 'platform_delivery' | 'self_delivery' | 'pickup';
+
+/**
+ * TakingsRead
+ */
+export type TakingsRead = {
+    /**
+     * Date
+     */
+    date: string;
+    /**
+     * Ordercount
+     */
+    orderCount: number;
+    /**
+     * Takingsmad
+     */
+    takingsMad: number;
+    /**
+     * Cancelledcount
+     */
+    cancelledCount: number;
+    /**
+     * Rejectedcount
+     */
+    rejectedCount: number;
+    /**
+     * Modes
+     */
+    modes: Array<ModeTakings>;
+};
+
+/**
+ * Verification
+ *
+ * The state of a restaurant's or a courier's application.
+ */
+export type Verification = 'pending' | 'verified' | 'rejected';
+
+/**
+ * ZoneAssignment
+ */
+export type ZoneAssignment = {
+    /**
+     * Zoneid
+     */
+    zoneId: string;
+};
+
+/**
+ * ZoneSummary
+ */
+export type ZoneSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Centerlat
+     */
+    centerLat: number;
+    /**
+     * Centerlng
+     */
+    centerLng: number;
+    /**
+     * Radiuskm
+     */
+    radiusKm: number;
+    /**
+     * Deliveryfeemad
+     */
+    deliveryFeeMad: number;
+};
+
+/**
+ * ZoneWrite
+ */
+export type ZoneWrite = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Centerlat
+     */
+    centerLat: number;
+    /**
+     * Centerlng
+     */
+    centerLng: number;
+    /**
+     * Radiuskm
+     */
+    radiusKm?: number;
+    /**
+     * Deliveryfeemad
+     */
+    deliveryFeeMad: number;
+};
+
+/**
+ * AccountUpdatedEvent
+ *
+ * The recipient's roles, applications or invitations changed.
+ */
+export type AccountUpdatedEvent = {
+    /**
+     * Type
+     */
+    type: 'account.updated';
+};
+
+/**
+ * ConnectedEvent
+ *
+ * The first frame. Every later event for the user reaches this socket.
+ */
+export type ConnectedEvent = {
+    /**
+     * Type
+     */
+    type: 'connected';
+    user: UserRead;
+};
+
+/**
+ * CourierPingEvent
+ */
+export type CourierPingEvent = {
+    /**
+     * Type
+     */
+    type: 'courier.ping';
+    /**
+     * Orderid
+     */
+    orderId: string;
+    position: CourierPosition;
+};
+
+/**
+ * CourierPosition
+ */
+export type CourierPosition = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Heading
+     */
+    heading: number | null;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Receivedat
+     */
+    receivedAt: string;
+};
+
+/**
+ * CourierUpdatedEvent
+ *
+ * The recipient's availability, offer, assignment or cash balance changed.
+ */
+export type CourierUpdatedEvent = {
+    /**
+     * Type
+     */
+    type: 'courier.updated';
+};
+
+/**
+ * HeartbeatEvent
+ */
+export type HeartbeatEvent = {
+    /**
+     * Type
+     */
+    type: 'heartbeat';
+};
+
+/**
+ * JobOfferEvent
+ */
+export type JobOfferEvent = {
+    /**
+     * Type
+     */
+    type: 'job.offer';
+    /**
+     * Offerid
+     */
+    offerId: string;
+    /**
+     * Orderid
+     */
+    orderId: string;
+};
+
+/**
+ * Language
+ */
+export type Language = 'fr' | 'ar' | 'en';
+
+/**
+ * OrderNewEvent
+ */
+export type OrderNewEvent = {
+    /**
+     * Type
+     */
+    type: 'order.new';
+    /**
+     * Orderid
+     */
+    orderId: string;
+    /**
+     * Restaurantid
+     */
+    restaurantId: string;
+};
+
+/**
+ * OrderStatus
+ */
+export type OrderStatus = 'placed' | 'accepted' | 'preparing' | 'ready' | 'picked_up' | 'delivered' | 'collected' | 'rejected' | 'cancelled';
+
+/**
+ * OrderStatusEvent
+ *
+ * Sent whenever the order's version changes, with or without a new status.
+ */
+export type OrderStatusEvent = {
+    /**
+     * Type
+     */
+    type: 'order.status';
+    /**
+     * Orderid
+     */
+    orderId: string;
+    status: OrderStatus;
+    /**
+     * Version
+     */
+    version: number;
+};
+
+/**
+ * PushEvent
+ */
+export type PushEvent = {
+    /**
+     * Type
+     */
+    type: 'push';
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Body
+     */
+    body: string;
+    /**
+     * Data
+     */
+    data: {
+        [key: string]: string;
+    };
+};
+
+/**
+ * RestaurantUpdatedEvent
+ *
+ * The restaurant's settings, menu, team or cash balances changed.
+ */
+export type RestaurantUpdatedEvent = {
+    /**
+     * Type
+     */
+    type: 'restaurant.updated';
+    /**
+     * Restaurantid
+     */
+    restaurantId: string;
+};
+
+/**
+ * ResyncEvent
+ *
+ * Events may have been lost: the client refetches what it shows.
+ */
+export type ResyncEvent = {
+    /**
+     * Type
+     */
+    type: 'resync';
+};
+
+/**
+ * Role
+ */
+export type Role = 'customer' | 'restaurant' | 'courier' | 'admin';
+
+/**
+ * SubscribedEvent
+ */
+export type SubscribedEvent = {
+    /**
+     * Type
+     */
+    type: 'subscribed';
+    /**
+     * Orderid
+     */
+    orderId: string;
+};
+
+/**
+ * SubscriptionRefusedEvent
+ */
+export type SubscriptionRefusedEvent = {
+    /**
+     * Type
+     */
+    type: 'subscription.refused';
+    /**
+     * Orderid
+     */
+    orderId: string;
+};
+
+/**
+ * UserRead
+ */
+export type UserRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Roles
+     */
+    roles: Array<Role>;
+    language: Language;
+};
+
+export type ServerEvent = ({
+    type: 'connected';
+} & ConnectedEvent) | ({
+    type: 'heartbeat';
+} & HeartbeatEvent) | ({
+    type: 'subscribed';
+} & SubscribedEvent) | ({
+    type: 'subscription.refused';
+} & SubscriptionRefusedEvent) | ({
+    type: 'resync';
+} & ResyncEvent) | ({
+    type: 'order.status';
+} & OrderStatusEvent) | ({
+    type: 'order.new';
+} & OrderNewEvent) | ({
+    type: 'courier.ping';
+} & CourierPingEvent) | ({
+    type: 'job.offer';
+} & JobOfferEvent) | ({
+    type: 'courier.updated';
+} & CourierUpdatedEvent) | ({
+    type: 'account.updated';
+} & AccountUpdatedEvent) | ({
+    type: 'restaurant.updated';
+} & RestaurantUpdatedEvent) | ({
+    type: 'push';
+} & PushEvent);
+
+export type GetEarningsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        period?: PeriodUnit;
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/couriers/me/earnings';
+};
+
+export type GetEarningsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetEarningsError = GetEarningsErrors[keyof GetEarningsErrors];
+
+export type GetEarningsResponses = {
+    /**
+     * Successful Response
+     */
+    200: EarningsRead;
+};
+
+export type GetEarningsResponse = GetEarningsResponses[keyof GetEarningsResponses];
+
+export type ListCourierJobsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        period?: PeriodUnit;
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/couriers/me/jobs';
+};
+
+export type ListCourierJobsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListCourierJobsError = ListCourierJobsErrors[keyof ListCourierJobsErrors];
+
+export type ListCourierJobsResponses = {
+    /**
+     * Successful Response
+     */
+    200: JobPage;
+};
+
+export type ListCourierJobsResponse = ListCourierJobsResponses[keyof ListCourierJobsResponses];
+
+export type ListCourierStatementsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        period?: PeriodUnit;
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/couriers/me/statements';
+};
+
+export type ListCourierStatementsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListCourierStatementsError = ListCourierStatementsErrors[keyof ListCourierStatementsErrors];
+
+export type ListCourierStatementsResponses = {
+    /**
+     * Successful Response
+     */
+    200: StatementPage;
+};
+
+export type ListCourierStatementsResponse = ListCourierStatementsResponses[keyof ListCourierStatementsResponses];
+
+export type GetCourierStatementData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        period?: PeriodUnit;
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/couriers/me/statements/{restaurantId}';
+};
+
+export type GetCourierStatementErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetCourierStatementError = GetCourierStatementErrors[keyof GetCourierStatementErrors];
+
+export type GetCourierStatementResponses = {
+    /**
+     * Successful Response
+     */
+    200: StatementRead;
+};
+
+export type GetCourierStatementResponse = GetCourierStatementResponses[keyof GetCourierStatementResponses];
+
+export type ListCourierPaymentsData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/couriers/me/statements/{restaurantId}/payments';
+};
+
+export type ListCourierPaymentsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListCourierPaymentsError = ListCourierPaymentsErrors[keyof ListCourierPaymentsErrors];
+
+export type ListCourierPaymentsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PaymentPage;
+};
+
+export type ListCourierPaymentsResponse = ListCourierPaymentsResponses[keyof ListCourierPaymentsResponses];
+
+export type RecordRefundData = {
+    body: PaymentCreate;
+    headers: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key': string;
+    };
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/couriers/me/statements/{restaurantId}/refunds';
+};
+
+export type RecordRefundErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RecordRefundError = RecordRefundErrors[keyof RecordRefundErrors];
+
+export type RecordRefundResponses = {
+    /**
+     * Successful Response
+     */
+    201: PaymentRead;
+};
+
+export type RecordRefundResponse = RecordRefundResponses[keyof RecordRefundResponses];
+
+export type GetTakingsData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/restaurants/{restaurantId}/takings';
+};
+
+export type GetTakingsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetTakingsError = GetTakingsErrors[keyof GetTakingsErrors];
+
+export type GetTakingsResponses = {
+    /**
+     * Successful Response
+     */
+    200: TakingsRead;
+};
+
+export type GetTakingsResponse = GetTakingsResponses[keyof GetTakingsResponses];
+
+export type ListRestaurantStatementsData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        period?: PeriodUnit;
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/restaurants/{restaurantId}/statements';
+};
+
+export type ListRestaurantStatementsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListRestaurantStatementsError = ListRestaurantStatementsErrors[keyof ListRestaurantStatementsErrors];
+
+export type ListRestaurantStatementsResponses = {
+    /**
+     * Successful Response
+     */
+    200: StatementPage;
+};
+
+export type ListRestaurantStatementsResponse = ListRestaurantStatementsResponses[keyof ListRestaurantStatementsResponses];
+
+export type GetRestaurantStatementData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Courierid
+         */
+        courierId: string;
+    };
+    query?: {
+        period?: PeriodUnit;
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/restaurants/{restaurantId}/statements/{courierId}';
+};
+
+export type GetRestaurantStatementErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetRestaurantStatementError = GetRestaurantStatementErrors[keyof GetRestaurantStatementErrors];
+
+export type GetRestaurantStatementResponses = {
+    /**
+     * Successful Response
+     */
+    200: StatementRead;
+};
+
+export type GetRestaurantStatementResponse = GetRestaurantStatementResponses[keyof GetRestaurantStatementResponses];
+
+export type ListRestaurantPaymentsData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Courierid
+         */
+        courierId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/restaurants/{restaurantId}/statements/{courierId}/payments';
+};
+
+export type ListRestaurantPaymentsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListRestaurantPaymentsError = ListRestaurantPaymentsErrors[keyof ListRestaurantPaymentsErrors];
+
+export type ListRestaurantPaymentsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PaymentPage;
+};
+
+export type ListRestaurantPaymentsResponse = ListRestaurantPaymentsResponses[keyof ListRestaurantPaymentsResponses];
+
+export type RecordPaymentData = {
+    body: PaymentCreate;
+    headers: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key': string;
+    };
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Courierid
+         */
+        courierId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/statements/{courierId}/payments';
+};
+
+export type RecordPaymentErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RecordPaymentError = RecordPaymentErrors[keyof RecordPaymentErrors];
+
+export type RecordPaymentResponses = {
+    /**
+     * Successful Response
+     */
+    201: PaymentRead;
+};
+
+export type RecordPaymentResponse = RecordPaymentResponses[keyof RecordPaymentResponses];
+
+export type ListCounterPaymentsData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/counter-payments';
+};
+
+export type ListCounterPaymentsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListCounterPaymentsError = ListCounterPaymentsErrors[keyof ListCounterPaymentsErrors];
+
+export type ListCounterPaymentsResponses = {
+    /**
+     * Successful Response
+     */
+    200: CounterPaymentList;
+};
+
+export type ListCounterPaymentsResponse = ListCounterPaymentsResponses[keyof ListCounterPaymentsResponses];
+
+export type RecordCounterPaymentData = {
+    body: CounterPaymentCreate;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/counter-payments';
+};
+
+export type RecordCounterPaymentErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RecordCounterPaymentError = RecordCounterPaymentErrors[keyof RecordCounterPaymentErrors];
+
+export type RecordCounterPaymentResponses = {
+    /**
+     * Successful Response
+     */
+    201: PaymentRead;
+};
+
+export type RecordCounterPaymentResponse = RecordCounterPaymentResponses[keyof RecordCounterPaymentResponses];
+
+export type ListRestaurantApplicationsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/admin/applications/restaurants';
+};
+
+export type ListRestaurantApplicationsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListRestaurantApplicationsError = ListRestaurantApplicationsErrors[keyof ListRestaurantApplicationsErrors];
+
+export type ListRestaurantApplicationsResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminRestaurantPage;
+};
+
+export type ListRestaurantApplicationsResponse = ListRestaurantApplicationsResponses[keyof ListRestaurantApplicationsResponses];
+
+export type GetAdminRestaurantData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/admin/restaurants/{restaurantId}';
+};
+
+export type GetAdminRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetAdminRestaurantError = GetAdminRestaurantErrors[keyof GetAdminRestaurantErrors];
+
+export type GetAdminRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminRestaurantRead;
+};
+
+export type GetAdminRestaurantResponse = GetAdminRestaurantResponses[keyof GetAdminRestaurantResponses];
+
+export type ApproveRestaurantData = {
+    body: ZoneAssignment;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/admin/restaurants/{restaurantId}/approve';
+};
+
+export type ApproveRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ApproveRestaurantError = ApproveRestaurantErrors[keyof ApproveRestaurantErrors];
+
+export type ApproveRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ApproveRestaurantResponse = ApproveRestaurantResponses[keyof ApproveRestaurantResponses];
+
+export type RejectRestaurantData = {
+    body: AdminReason;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/admin/restaurants/{restaurantId}/reject';
+};
+
+export type RejectRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RejectRestaurantError = RejectRestaurantErrors[keyof RejectRestaurantErrors];
+
+export type RejectRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RejectRestaurantResponse = RejectRestaurantResponses[keyof RejectRestaurantResponses];
+
+export type SuspendRestaurantData = {
+    body: AdminReason;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/admin/restaurants/{restaurantId}/suspend';
+};
+
+export type SuspendRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SuspendRestaurantError = SuspendRestaurantErrors[keyof SuspendRestaurantErrors];
+
+export type SuspendRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SuspendRestaurantResponse = SuspendRestaurantResponses[keyof SuspendRestaurantResponses];
+
+export type RestoreRestaurantData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/admin/restaurants/{restaurantId}/restore';
+};
+
+export type RestoreRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RestoreRestaurantError = RestoreRestaurantErrors[keyof RestoreRestaurantErrors];
+
+export type RestoreRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RestoreRestaurantResponse = RestoreRestaurantResponses[keyof RestoreRestaurantResponses];
+
+export type MoveRestaurantPinData = {
+    body: PinUpdate;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/admin/restaurants/{restaurantId}/pin';
+};
+
+export type MoveRestaurantPinErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type MoveRestaurantPinError = MoveRestaurantPinErrors[keyof MoveRestaurantPinErrors];
+
+export type MoveRestaurantPinResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type MoveRestaurantPinResponse = MoveRestaurantPinResponses[keyof MoveRestaurantPinResponses];
+
+export type ChangeRestaurantZoneData = {
+    body: ZoneAssignment;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/admin/restaurants/{restaurantId}/zone';
+};
+
+export type ChangeRestaurantZoneErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ChangeRestaurantZoneError = ChangeRestaurantZoneErrors[keyof ChangeRestaurantZoneErrors];
+
+export type ChangeRestaurantZoneResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ChangeRestaurantZoneResponse = ChangeRestaurantZoneResponses[keyof ChangeRestaurantZoneResponses];
+
+export type ListAdminZonesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/admin/zones';
+};
+
+export type ListAdminZonesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListAdminZonesError = ListAdminZonesErrors[keyof ListAdminZonesErrors];
+
+export type ListAdminZonesResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminZoneList;
+};
+
+export type ListAdminZonesResponse = ListAdminZonesResponses[keyof ListAdminZonesResponses];
+
+export type CreateZoneData = {
+    body: ZoneWrite;
+    path?: never;
+    query?: never;
+    url: '/admin/zones';
+};
+
+export type CreateZoneErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type CreateZoneError = CreateZoneErrors[keyof CreateZoneErrors];
+
+export type CreateZoneResponses = {
+    /**
+     * Successful Response
+     */
+    201: AdminZoneRead;
+};
+
+export type CreateZoneResponse = CreateZoneResponses[keyof CreateZoneResponses];
+
+export type DeleteZoneData = {
+    body?: never;
+    path: {
+        /**
+         * Zoneid
+         */
+        zoneId: string;
+    };
+    query?: never;
+    url: '/admin/zones/{zoneId}';
+};
+
+export type DeleteZoneErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type DeleteZoneError = DeleteZoneErrors[keyof DeleteZoneErrors];
+
+export type DeleteZoneResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteZoneResponse = DeleteZoneResponses[keyof DeleteZoneResponses];
+
+export type UpdateZoneData = {
+    body: ZoneWrite;
+    path: {
+        /**
+         * Zoneid
+         */
+        zoneId: string;
+    };
+    query?: never;
+    url: '/admin/zones/{zoneId}';
+};
+
+export type UpdateZoneErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateZoneError = UpdateZoneErrors[keyof UpdateZoneErrors];
+
+export type UpdateZoneResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminZoneRead;
+};
+
+export type UpdateZoneResponse = UpdateZoneResponses[keyof UpdateZoneResponses];
+
+export type ListAdminCourierStatementsData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        period?: PeriodUnit;
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/admin/couriers/{userId}/statements';
+};
+
+export type ListAdminCourierStatementsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListAdminCourierStatementsError = ListAdminCourierStatementsErrors[keyof ListAdminCourierStatementsErrors];
+
+export type ListAdminCourierStatementsResponses = {
+    /**
+     * Successful Response
+     */
+    200: StatementPage;
+};
+
+export type ListAdminCourierStatementsResponse = ListAdminCourierStatementsResponses[keyof ListAdminCourierStatementsResponses];
+
+export type ListAdminRestaurantStatementsData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        period?: PeriodUnit;
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/admin/restaurants/{restaurantId}/statements';
+};
+
+export type ListAdminRestaurantStatementsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListAdminRestaurantStatementsError = ListAdminRestaurantStatementsErrors[keyof ListAdminRestaurantStatementsErrors];
+
+export type ListAdminRestaurantStatementsResponses = {
+    /**
+     * Successful Response
+     */
+    200: StatementPage;
+};
+
+export type ListAdminRestaurantStatementsResponse = ListAdminRestaurantStatementsResponses[keyof ListAdminRestaurantStatementsResponses];
+
+export type ListAdminPaymentsData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/admin/couriers/{userId}/statements/{restaurantId}/payments';
+};
+
+export type ListAdminPaymentsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListAdminPaymentsError = ListAdminPaymentsErrors[keyof ListAdminPaymentsErrors];
+
+export type ListAdminPaymentsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PaymentPage;
+};
+
+export type ListAdminPaymentsResponse = ListAdminPaymentsResponses[keyof ListAdminPaymentsResponses];
+
+export type AdjustCashBalanceData = {
+    body: AdjustmentCreate;
+    headers: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key': string;
+    };
+    path?: never;
+    query?: never;
+    url: '/admin/cash-adjustments';
+};
+
+export type AdjustCashBalanceErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type AdjustCashBalanceError = AdjustCashBalanceErrors[keyof AdjustCashBalanceErrors];
+
+export type AdjustCashBalanceResponses = {
+    /**
+     * Successful Response
+     */
+    201: PaymentRead;
+};
+
+export type AdjustCashBalanceResponse = AdjustCashBalanceResponses[keyof AdjustCashBalanceResponses];
+
+export type ListAuditEntriesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/admin/audit-log';
+};
+
+export type ListAuditEntriesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListAuditEntriesError = ListAuditEntriesErrors[keyof ListAuditEntriesErrors];
+
+export type ListAuditEntriesResponses = {
+    /**
+     * Successful Response
+     */
+    200: AuditEntryPage;
+};
+
+export type ListAuditEntriesResponse = ListAuditEntriesResponses[keyof ListAuditEntriesResponses];
