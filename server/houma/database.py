@@ -20,6 +20,8 @@ from sqlalchemy import (
     create_engine,
     make_url,
 )
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, MappedColumn, mapped_column
 from sqlalchemy.types import UserDefinedType
 
@@ -29,6 +31,10 @@ from houma.geometry import EARTH_RADIUS_KM
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+TCP_TIMEOUT_MILLISECONDS = 10_000
+
+# The first lost connection invalidates the whole pool, so a restart needs no ping per checkout.
+UNAVAILABILITY_ERRORS = (OperationalError, PoolTimeoutError)
 
 PrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -85,5 +91,9 @@ def create_database_engine(settings: Settings) -> Engine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Bound values hold phone numbers and coordinates, which must stay out of the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": TCP_TIMEOUT_MILLISECONDS,
+            "options": "-c timezone=UTC",
+        },
     )

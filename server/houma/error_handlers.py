@@ -1,13 +1,12 @@
-"""Turns every failure into the API's error body."""
+"""Turns expected failures into the API's error body. The middleware handles the others."""
 
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from houma.database import UNAVAILABILITY_ERRORS
 from houma.errors import ApiError, ErrorBody, ErrorCode
 from houma.schemas import ApiModel
 
@@ -54,7 +53,9 @@ def add_error_handlers(app: FastAPI) -> None:
         ]
         message = "; ".join(f"{field.field}: {field.message}" for field in fields)
         details = InvalidInputDetails(fields=fields)
-        return build_error_response(ApiError(ErrorCode.INVALID_INPUT, message, details=details))
+        is_phone_invalid = any(item["type"] == ErrorCode.INVALID_PHONE for item in error.errors())
+        code = ErrorCode.INVALID_PHONE if is_phone_invalid else ErrorCode.INVALID_INPUT
+        return build_error_response(ApiError(code, message, details=details))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
@@ -62,14 +63,11 @@ def add_error_handlers(app: FastAPI) -> None:
         code = CODES_BY_HTTP_STATUS.get(error.status_code, ErrorCode.INVALID_INPUT)
         return build_error_response(ApiError(code, error.detail, headers=dict(error.headers or {})))
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", exc_info=error)
         return build_error_response(
             ApiError(ErrorCode.SERVICE_UNAVAILABLE, "the database is unavailable")
         )
 
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
-        return build_error_response(ApiError(ErrorCode.INTERNAL_ERROR, "unexpected server error"))
+    for error_class in UNAVAILABILITY_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)

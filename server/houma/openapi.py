@@ -8,14 +8,20 @@ from typing import Any
 from fastapi.openapi.utils import get_openapi
 from pydantic import TypeAdapter
 
+from houma.auth.schemas import CodeIncorrectDetails
+from houma.error_handlers import InvalidInputDetails
 from houma.errors import ErrorBody
 from houma.realtime.events import ServerEvent
 from houma.routes import api_router
+from houma.sockets.frames import ClientFrame
 
 # Types that no route declares. The app's generator still needs them.
 ADDITIONAL_SCHEMAS: dict[str, Any] = {
     "ErrorBody": ErrorBody,
     "ServerEvent": ServerEvent,
+    "ClientFrame": ClientFrame,
+    "InvalidInputDetails": InvalidInputDetails,
+    "CodeIncorrectDetails": CodeIncorrectDetails,
 }
 
 

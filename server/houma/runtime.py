@@ -16,6 +16,8 @@ from houma.config import Settings
 from houma.database import create_database_engine
 from houma.notifications.outbox import get_queued_pushes
 from houma.notifications.senders import PushSender, SmsSender
+from houma.notifications.socket_push import SocketPushSender
+from houma.rate_limits import RateLimiter
 from houma.realtime.outbox import get_queued_messages
 from houma.realtime.publisher import EventPublisher
 
@@ -40,12 +42,17 @@ def create_redis_client(settings: Settings) -> Redis:
     )
 
 
+def create_socket_push_sender(settings: Settings) -> SocketPushSender:
+    return SocketPushSender(EventPublisher(create_redis_client(settings), settings.redis_prefix))
+
+
 class Runtime:
     def __init__(self, settings: Settings, services: Services) -> None:
         self.settings = settings
         self.services = services
         self.engine = create_database_engine(settings)
         self.redis = create_redis_client(settings)
+        self.rate_limiter = RateLimiter(self.redis, settings)
         self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self._publisher = EventPublisher(self.redis, settings.redis_prefix)
 

@@ -14,7 +14,9 @@ class SignInCode(Base):
     phone: Mapped[str] = mapped_column(index=True)
     code_hmac: Mapped[bytes]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
-    created_at: Mapped[CreationTime]
+    is_sent: Mapped[bool] = mapped_column(default=False)
+    is_used: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreationTime] = mapped_column(index=True)
     expires_at: Mapped[datetime]
 
 

@@ -1,8 +1,11 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
@@ -31,6 +34,16 @@ class Principal:
     auth_session_id: UUID
 
 
+class TokenClaims(NamedTuple):
+    user_id: UUID
+    auth_session_id: UUID
+
+
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
 def issue_token(
     session: Session,
     settings: Settings,
@@ -48,15 +61,20 @@ def issue_token(
     )
     session.add(auth_session)
     claims = {"sub": str(user_id), "jti": str(auth_session.id), "exp": auth_session.expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
+
+
+def decode_token(settings: Settings, token: str) -> TokenClaims:
+    """Check the signature and the expiry, but not whether the token is revoked."""
+    try:
+        claims = jwt.decode(token, load_signing_key(settings.secret_key), [TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid or expired") from None
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["jti"]))
 
 
 def authenticate_token(session: Session, settings: Settings, token: str) -> Principal:
-    try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM])
-    except jwt.InvalidTokenError:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid or expired") from None
-    auth_session_id = UUID(claims["jti"])
+    auth_session_id = decode_token(settings, token).auth_session_id
     row = session.execute(SELECT_SESSION_USER, {"auth_session_id": auth_session_id}).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "token is revoked")

@@ -8,11 +8,19 @@ from pydantic import ConfigDict, Field
 
 from houma.orders.models import OrderStatus
 from houma.schemas import ApiModel
+from houma.users.schemas import UserRead
 
 
 class Event(ApiModel):
     # `type` has a default but is always sent, which the generated discriminated union needs.
     model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+
+
+class ConnectedEvent(Event):
+    """The first frame. Every later event for the user reaches this socket."""
+
+    type: Literal["connected"] = "connected"
+    user: UserRead
 
 
 class HeartbeatEvent(Event):
@@ -97,7 +105,8 @@ class PushEvent(Event):
 
 
 ServerEvent = Annotated[
-    HeartbeatEvent
+    ConnectedEvent
+    | HeartbeatEvent
     | SubscribedEvent
     | SubscriptionRefusedEvent
     | ResyncEvent

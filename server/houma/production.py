@@ -1,0 +1,33 @@
+"""Builds the API and the worker on the real senders."""
+
+import gc
+
+from celery import Celery, signals
+from fastapi import FastAPI
+
+from houma.app import create_app
+from houma.config import ProductionSettings
+from houma.logs import configure_logging
+from houma.notifications.smtp import SmtpSmsSender
+from houma.runtime import Services, create_socket_push_sender
+from houma.worker import create_worker
+
+
+def create_services(settings: ProductionSettings) -> Services:
+    return Services(SmtpSmsSender(settings), create_socket_push_sender(settings))
+
+
+def create_production_app() -> FastAPI:
+    """The factory that Uvicorn calls in each of its processes."""
+    settings = ProductionSettings()
+    configure_logging(settings.log_level)
+    app = create_app(settings, create_services(settings))
+    # Keeps the imported modules out of every later collection, which would pause requests.
+    gc.freeze()
+    return app
+
+
+def create_production_worker(settings: ProductionSettings) -> Celery:
+    # A receiver of this signal replaces Celery's own logging configuration.
+    signals.setup_logging.connect(lambda **_: configure_logging(settings.log_level), weak=False)
+    return create_worker(settings, create_services(settings))

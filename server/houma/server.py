@@ -1,0 +1,18 @@
+"""The Uvicorn options of the API, in production and in development."""
+
+from typing import Any
+
+MAX_FRAME_SIZE_BYTES = 1024
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    "ws": "websockets-sansio",
+    "ws_max_size": MAX_FRAME_SIZE_BYTES,
+    # Compression state would multiply a socket's memory, for frames of 200 bytes.
+    "ws_per_message_deflate": False,
+    # Longer than the proxy's idle timeout, so that the proxy never reuses a closing connection.
+    "timeout_keep_alive": 75,
+    "timeout_graceful_shutdown": 15,
+    # Uvicorn's access log holds query strings. RequestContextMiddleware replaces it.
+    "access_log": False,
+    "server_header": False,
+}
