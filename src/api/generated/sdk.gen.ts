@@ -3,8 +3,8 @@
 
 import type { Client, ClientMeta, Options as Options2, RequestResult, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AdjustCashBalanceData, AdjustCashBalanceErrors, AdjustCashBalanceResponses, ApproveRestaurantData, ApproveRestaurantErrors, ApproveRestaurantResponses, ChangeRestaurantZoneData, ChangeRestaurantZoneErrors, ChangeRestaurantZoneResponses, CreateZoneData, CreateZoneErrors, CreateZoneResponses, DeleteZoneData, DeleteZoneErrors, DeleteZoneResponses, GetAdminRestaurantData, GetAdminRestaurantErrors, GetAdminRestaurantResponses, GetCourierStatementData, GetCourierStatementErrors, GetCourierStatementResponses, GetEarningsData, GetEarningsErrors, GetEarningsResponses, GetRestaurantStatementData, GetRestaurantStatementErrors, GetRestaurantStatementResponses, GetTakingsData, GetTakingsErrors, GetTakingsResponses, ListAdminCourierStatementsData, ListAdminCourierStatementsErrors, ListAdminCourierStatementsResponses, ListAdminPaymentsData, ListAdminPaymentsErrors, ListAdminPaymentsResponses, ListAdminRestaurantStatementsData, ListAdminRestaurantStatementsErrors, ListAdminRestaurantStatementsResponses, ListAdminZonesData, ListAdminZonesErrors, ListAdminZonesResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListCounterPaymentsData, ListCounterPaymentsErrors, ListCounterPaymentsResponses, ListCourierJobsData, ListCourierJobsErrors, ListCourierJobsResponses, ListCourierPaymentsData, ListCourierPaymentsErrors, ListCourierPaymentsResponses, ListCourierStatementsData, ListCourierStatementsErrors, ListCourierStatementsResponses, ListRestaurantApplicationsData, ListRestaurantApplicationsErrors, ListRestaurantApplicationsResponses, ListRestaurantPaymentsData, ListRestaurantPaymentsErrors, ListRestaurantPaymentsResponses, ListRestaurantStatementsData, ListRestaurantStatementsErrors, ListRestaurantStatementsResponses, MoveRestaurantPinData, MoveRestaurantPinErrors, MoveRestaurantPinResponses, RecordCounterPaymentData, RecordCounterPaymentErrors, RecordCounterPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RecordRefundData, RecordRefundErrors, RecordRefundResponses, RejectRestaurantData, RejectRestaurantErrors, RejectRestaurantResponses, RestoreRestaurantData, RestoreRestaurantErrors, RestoreRestaurantResponses, SuspendRestaurantData, SuspendRestaurantErrors, SuspendRestaurantResponses, UpdateZoneData, UpdateZoneErrors, UpdateZoneResponses } from './types.gen';
-import { zAdjustCashBalanceResponse, zApproveRestaurantResponse, zChangeRestaurantZoneResponse, zCreateZoneResponse, zDeleteZoneResponse, zGetAdminRestaurantResponse, zGetCourierStatementResponse, zGetEarningsResponse, zGetRestaurantStatementResponse, zGetTakingsResponse, zListAdminCourierStatementsResponse, zListAdminPaymentsResponse, zListAdminRestaurantStatementsResponse, zListAdminZonesResponse, zListAuditEntriesResponse, zListCounterPaymentsResponse, zListCourierJobsResponse, zListCourierPaymentsResponse, zListCourierStatementsResponse, zListRestaurantApplicationsResponse, zListRestaurantPaymentsResponse, zListRestaurantStatementsResponse, zMoveRestaurantPinResponse, zRecordCounterPaymentResponse, zRecordPaymentResponse, zRecordRefundResponse, zRejectRestaurantResponse, zRestoreRestaurantResponse, zSuspendRestaurantResponse, zUpdateZoneResponse } from './zod.gen';
+import type { AdjustCashBalanceData, AdjustCashBalanceErrors, AdjustCashBalanceResponses, ApproveRestaurantData, ApproveRestaurantErrors, ApproveRestaurantResponses, ChangeRestaurantZoneData, ChangeRestaurantZoneErrors, ChangeRestaurantZoneResponses, CheckConnectivityData, CheckConnectivityErrors, CheckConnectivityResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateZoneData, CreateZoneErrors, CreateZoneResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteZoneData, DeleteZoneErrors, DeleteZoneResponses, GetAddressData, GetAddressErrors, GetAddressResponses, GetAdminRestaurantData, GetAdminRestaurantErrors, GetAdminRestaurantResponses, GetCourierStatementData, GetCourierStatementErrors, GetCourierStatementResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetEarningsData, GetEarningsErrors, GetEarningsResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetRestaurantStatementData, GetRestaurantStatementErrors, GetRestaurantStatementResponses, GetTakingsData, GetTakingsErrors, GetTakingsResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListAdminCourierStatementsData, ListAdminCourierStatementsErrors, ListAdminCourierStatementsResponses, ListAdminPaymentsData, ListAdminPaymentsErrors, ListAdminPaymentsResponses, ListAdminRestaurantStatementsData, ListAdminRestaurantStatementsErrors, ListAdminRestaurantStatementsResponses, ListAdminZonesData, ListAdminZonesErrors, ListAdminZonesResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListCounterPaymentsData, ListCounterPaymentsErrors, ListCounterPaymentsResponses, ListCourierJobsData, ListCourierJobsErrors, ListCourierJobsResponses, ListCourierPaymentsData, ListCourierPaymentsErrors, ListCourierPaymentsResponses, ListCourierStatementsData, ListCourierStatementsErrors, ListCourierStatementsResponses, ListRestaurantApplicationsData, ListRestaurantApplicationsErrors, ListRestaurantApplicationsResponses, ListRestaurantPaymentsData, ListRestaurantPaymentsErrors, ListRestaurantPaymentsResponses, ListRestaurantStatementsData, ListRestaurantStatementsErrors, ListRestaurantStatementsResponses, MoveRestaurantPinData, MoveRestaurantPinErrors, MoveRestaurantPinResponses, RecordCounterPaymentData, RecordCounterPaymentErrors, RecordCounterPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RecordRefundData, RecordRefundErrors, RecordRefundResponses, RejectRestaurantData, RejectRestaurantErrors, RejectRestaurantResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, RestoreRestaurantData, RestoreRestaurantErrors, RestoreRestaurantResponses, SendTestAlertData, SendTestAlertErrors, SendTestAlertResponses, SignOutUserData, SignOutUserErrors, SignOutUserResponses, SuspendRestaurantData, SuspendRestaurantErrors, SuspendRestaurantResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateZoneData, UpdateZoneErrors, UpdateZoneResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
+import { zAdjustCashBalanceResponse, zApproveRestaurantResponse, zChangeRestaurantZoneResponse, zCheckConnectivityResponse, zCreateAddressResponse, zCreateZoneResponse, zDeleteAddressResponse, zDeleteZoneResponse, zGetAddressResponse, zGetAdminRestaurantResponse, zGetCourierStatementResponse, zGetCurrentUserResponse, zGetEarningsResponse, zGetHealthResponse, zGetRestaurantStatementResponse, zGetTakingsResponse, zListAddressesResponse, zListAdminCourierStatementsResponse, zListAdminPaymentsResponse, zListAdminRestaurantStatementsResponse, zListAdminZonesResponse, zListAuditEntriesResponse, zListCounterPaymentsResponse, zListCourierJobsResponse, zListCourierPaymentsResponse, zListCourierStatementsResponse, zListRestaurantApplicationsResponse, zListRestaurantPaymentsResponse, zListRestaurantStatementsResponse, zMoveRestaurantPinResponse, zRecordCounterPaymentResponse, zRecordPaymentResponse, zRecordRefundResponse, zRejectRestaurantResponse, zRequestSignInCodeResponse, zRestoreRestaurantResponse, zSendTestAlertResponse, zSignOutUserResponse, zSuspendRestaurantResponse, zUpdateAddressResponse, zUpdateCurrentUserResponse, zUpdateZoneResponse, zVerifySignInCodeResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -19,6 +19,181 @@ export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends 
      */
     meta?: keyof ClientMeta extends never ? Record<string, unknown> : ClientMeta;
 };
+
+/**
+ * Request Sign In Code
+ *
+ * Send a code in the language of Accept-Language, alike to known and unknown numbers.
+ */
+export const requestSignInCode = <ThrowOnError extends boolean = true>(options: Options<RequestSignInCodeData, ThrowOnError>): RequestResult<RequestSignInCodeResponses, RequestSignInCodeErrors, ThrowOnError> => (options.client ?? client).post<RequestSignInCodeResponses, RequestSignInCodeErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zRequestSignInCodeResponse.parseAsync(data),
+    url: '/auth/code',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Verify Sign In Code
+ *
+ * Exchange a code for a token. Accept-Language becomes the user's language.
+ */
+export const verifySignInCode = <ThrowOnError extends boolean = true>(options: Options<VerifySignInCodeData, ThrowOnError>): RequestResult<VerifySignInCodeResponses, VerifySignInCodeErrors, ThrowOnError> => (options.client ?? client).post<VerifySignInCodeResponses, VerifySignInCodeErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zVerifySignInCodeResponse.parseAsync(data),
+    url: '/auth/verify',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Sign Out User
+ */
+export const signOutUser = <ThrowOnError extends boolean = true>(options?: Options<SignOutUserData, ThrowOnError>): RequestResult<SignOutUserResponses, SignOutUserErrors, ThrowOnError> => (options?.client ?? client).post<SignOutUserResponses, SignOutUserErrors, ThrowOnError>({
+    responseValidator: async (data) => await zSignOutUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/auth/sign-out',
+    ...options
+});
+
+/**
+ * Get Current User
+ */
+export const getCurrentUser = <ThrowOnError extends boolean = true>(options?: Options<GetCurrentUserData, ThrowOnError>): RequestResult<GetCurrentUserResponses, GetCurrentUserErrors, ThrowOnError> => (options?.client ?? client).get<GetCurrentUserResponses, GetCurrentUserErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetCurrentUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/me',
+    ...options
+});
+
+/**
+ * Update Current User
+ */
+export const updateCurrentUser = <ThrowOnError extends boolean = true>(options: Options<UpdateCurrentUserData, ThrowOnError>): RequestResult<UpdateCurrentUserResponses, UpdateCurrentUserErrors, ThrowOnError> => (options.client ?? client).patch<UpdateCurrentUserResponses, UpdateCurrentUserErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateCurrentUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/me',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Send Test Alert
+ *
+ * Send the caller a push after `delaySeconds`, the time to lock the phone.
+ *
+ * The response waits for the push, so a restart during the delay is a failed request.
+ */
+export const sendTestAlert = <ThrowOnError extends boolean = true>(options: Options<SendTestAlertData, ThrowOnError>): RequestResult<SendTestAlertResponses, SendTestAlertErrors, ThrowOnError> => (options.client ?? client).post<SendTestAlertResponses, SendTestAlertErrors, ThrowOnError>({
+    responseValidator: async (data) => await zSendTestAlertResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/me/test-alert',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Addresses
+ *
+ * Return the default first, then the newest.
+ */
+export const listAddresses = <ThrowOnError extends boolean = true>(options?: Options<ListAddressesData, ThrowOnError>): RequestResult<ListAddressesResponses, ListAddressesErrors, ThrowOnError> => (options?.client ?? client).get<ListAddressesResponses, ListAddressesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListAddressesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/addresses',
+    ...options
+});
+
+/**
+ * Create Address
+ */
+export const createAddress = <ThrowOnError extends boolean = true>(options: Options<CreateAddressData, ThrowOnError>): RequestResult<CreateAddressResponses, CreateAddressErrors, ThrowOnError> => (options.client ?? client).post<CreateAddressResponses, CreateAddressErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateAddressResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/addresses',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Address
+ *
+ * Deleting the default makes the newest remaining address the default.
+ */
+export const deleteAddress = <ThrowOnError extends boolean = true>(options: Options<DeleteAddressData, ThrowOnError>): RequestResult<DeleteAddressResponses, DeleteAddressErrors, ThrowOnError> => (options.client ?? client).delete<DeleteAddressResponses, DeleteAddressErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteAddressResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/addresses/{addressId}',
+    ...options
+});
+
+/**
+ * Get Address
+ */
+export const getAddress = <ThrowOnError extends boolean = true>(options: Options<GetAddressData, ThrowOnError>): RequestResult<GetAddressResponses, GetAddressErrors, ThrowOnError> => (options.client ?? client).get<GetAddressResponses, GetAddressErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetAddressResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/addresses/{addressId}',
+    ...options
+});
+
+/**
+ * Update Address
+ */
+export const updateAddress = <ThrowOnError extends boolean = true>(options: Options<UpdateAddressData, ThrowOnError>): RequestResult<UpdateAddressResponses, UpdateAddressErrors, ThrowOnError> => (options.client ?? client).patch<UpdateAddressResponses, UpdateAddressErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateAddressResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/addresses/{addressId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Health
+ *
+ * Answer 503, with this body as `details`, if a component has failed.
+ */
+export const getHealth = <ThrowOnError extends boolean = true>(options?: Options<GetHealthData, ThrowOnError>): RequestResult<GetHealthResponses, GetHealthErrors, ThrowOnError> => (options?.client ?? client).get<GetHealthResponses, GetHealthErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetHealthResponse.parseAsync(data),
+    url: '/health',
+    ...options
+});
+
+/**
+ * Check Connectivity
+ *
+ * Answer without touching PostgreSQL or Redis.
+ */
+export const checkConnectivity = <ThrowOnError extends boolean = true>(options?: Options<CheckConnectivityData, ThrowOnError>): RequestResult<CheckConnectivityResponses, CheckConnectivityErrors, ThrowOnError> => (options?.client ?? client).head<CheckConnectivityResponses, CheckConnectivityErrors, ThrowOnError>({
+    responseValidator: async (data) => await zCheckConnectivityResponse.parseAsync(data),
+    url: '/connectivity',
+    ...options
+});
 
 /**
  * Get Earnings

@@ -6,6 +6,114 @@ export type ClientOptions = {
 };
 
 /**
+ * AddressCreate
+ */
+export type AddressCreate = {
+    /**
+     * Label
+     */
+    label: string;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Details
+     */
+    details?: string;
+    /**
+     * Instructions
+     */
+    instructions?: string;
+    /**
+     * Isdefault
+     */
+    isDefault?: boolean;
+};
+
+/**
+ * AddressRead
+ */
+export type AddressRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Label
+     */
+    label: string;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Details
+     */
+    details: string;
+    /**
+     * Instructions
+     */
+    instructions: string;
+    /**
+     * Isdefault
+     */
+    isDefault: boolean;
+};
+
+/**
+ * AddressUpdate
+ *
+ * An absent field keeps its value. The default changes only by choosing another address.
+ */
+export type AddressUpdate = {
+    /**
+     * Label
+     */
+    label?: string | null;
+    /**
+     * Text
+     */
+    text?: string | null;
+    /**
+     * Lat
+     */
+    lat?: number | null;
+    /**
+     * Lng
+     */
+    lng?: number | null;
+    /**
+     * Details
+     */
+    details?: string | null;
+    /**
+     * Instructions
+     */
+    instructions?: string | null;
+    /**
+     * Isdefault
+     */
+    isDefault?: boolean;
+};
+
+/**
  * AdjustmentCreate
  */
 export type AdjustmentCreate = {
@@ -164,6 +272,17 @@ export type AdminZoneRead = {
 };
 
 /**
+ * AlertTestCreate
+ */
+export type AlertTestCreate = {
+    role?: Role;
+    /**
+     * Delayseconds
+     */
+    delaySeconds?: number;
+};
+
+/**
  * AuditAction
  */
 export type AuditAction = 'restaurant_approved' | 'restaurant_rejected' | 'restaurant_suspended' | 'restaurant_restored' | 'restaurant_pin_moved' | 'restaurant_zone_changed' | 'courier_approved' | 'courier_rejected' | 'courier_suspended' | 'courier_restored' | 'user_banned' | 'user_unbanned' | 'zone_created' | 'zone_updated' | 'zone_deleted' | 'order_cancelled' | 'order_delivery_confirmed' | 'order_reassigned' | 'cash_adjusted';
@@ -236,6 +355,11 @@ export type AuditEntryRead = {
      */
     reason: string | null;
 };
+
+/**
+ * Component
+ */
+export type Component = 'postgresql' | 'redis' | 'relay' | 'sweep';
 
 /**
  * Contact
@@ -356,6 +480,20 @@ export type ErrorBody = {
 export type ErrorCode = 'unauthenticated' | 'forbidden' | 'not_found' | 'method_not_allowed' | 'request_too_large' | 'invalid_input' | 'app_version_unsupported' | 'rate_limited' | 'internal_error' | 'service_unavailable' | 'account_banned' | 'invalid_phone' | 'code_incorrect' | 'code_expired' | 'code_attempts_exhausted' | 'name_required' | 'sms_unavailable' | 'address_limit_reached' | 'restaurant_closed' | 'basket_changed' | 'idempotency_key_reused' | 'too_many_active_orders' | 'pickup_unavailable' | 'outside_delivery_area' | 'below_minimum_order' | 'cash_change_too_low' | 'order_state_conflict' | 'reason_required' | 'cash_not_confirmed' | 'self_delivery_disabled' | 'courier_already_verified' | 'courier_not_verified' | 'courier_suspended' | 'courier_offline' | 'offer_closed' | 'zone_has_restaurants' | 'payment_exceeds_balance' | 'payment_key_reused' | 'counter_payment_unavailable' | 'deletion_active_order' | 'deletion_cash_balance' | 'deletion_restaurant_active_order' | 'deletion_restaurant_cash_balance' | 'deletion_last_admin' | 'application_not_pending' | 'suspension_conflict' | 'restaurant_has_no_owner' | 'ban_active_order' | 'ban_admin';
 
 /**
+ * HealthRead
+ */
+export type HealthRead = {
+    /**
+     * Failedcomponents
+     */
+    failedComponents: Array<Component>;
+    /**
+     * Lastsweepat
+     */
+    lastSweepAt: string | null;
+};
+
+/**
  * JobPage
  */
 export type JobPage = {
@@ -406,6 +544,11 @@ export type JobRead = {
      */
     owedMad: number;
 };
+
+/**
+ * Language
+ */
+export type Language = 'fr' | 'ar' | 'en';
 
 /**
  * MemberContact
@@ -532,6 +675,72 @@ export type PinUpdate = {
 };
 
 /**
+ * Role
+ */
+export type Role = 'customer' | 'restaurant' | 'courier' | 'admin';
+
+/**
+ * SignInCodeCreate
+ */
+export type SignInCodeCreate = {
+    /**
+     * Phone
+     */
+    phone: string;
+};
+
+/**
+ * SignInCodeRead
+ */
+export type SignInCodeRead = {
+    /**
+     * Resendafterseconds
+     */
+    resendAfterSeconds: number;
+    /**
+     * Expiresinseconds
+     */
+    expiresInSeconds: number;
+};
+
+/**
+ * SignInCreate
+ */
+export type SignInCreate = {
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Code
+     */
+    code: string;
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Devicemodel
+     */
+    deviceModel?: string | null;
+    /**
+     * Appversion
+     */
+    appVersion?: string | null;
+};
+
+/**
+ * SignInRead
+ */
+export type SignInRead = {
+    /**
+     * Token
+     */
+    token: string;
+    user: UserRead;
+};
+
+/**
  * StatementPage
  */
 export type StatementPage = {
@@ -638,6 +847,42 @@ export type TakingsRead = {
      * Modes
      */
     modes: Array<ModeTakings>;
+};
+
+/**
+ * UserRead
+ */
+export type UserRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Roles
+     */
+    roles: Array<Role>;
+    language: Language;
+};
+
+/**
+ * UserUpdate
+ *
+ * An absent field keeps its value.
+ */
+export type UserUpdate = {
+    /**
+     * Name
+     */
+    name?: string | null;
+    language?: Language | null;
 };
 
 /**
@@ -820,11 +1065,6 @@ export type JobOfferEvent = {
 };
 
 /**
- * Language
- */
-export type Language = 'fr' | 'ar' | 'en';
-
-/**
  * OrderNewEvent
  */
 export type OrderNewEvent = {
@@ -921,11 +1161,6 @@ export type ResyncEvent = {
 };
 
 /**
- * Role
- */
-export type Role = 'customer' | 'restaurant' | 'courier' | 'admin';
-
-/**
  * SubscribedEvent
  */
 export type SubscribedEvent = {
@@ -951,29 +1186,6 @@ export type SubscriptionRefusedEvent = {
      * Orderid
      */
     orderId: string;
-};
-
-/**
- * UserRead
- */
-export type UserRead = {
-    /**
-     * Id
-     */
-    id: string;
-    /**
-     * Phone
-     */
-    phone: string;
-    /**
-     * Name
-     */
-    name: string;
-    /**
-     * Roles
-     */
-    roles: Array<Role>;
-    language: Language;
 };
 
 export type ServerEvent = ({
@@ -1003,6 +1215,480 @@ export type ServerEvent = ({
 } & RestaurantUpdatedEvent) | ({
     type: 'push';
 } & PushEvent);
+
+/**
+ * HeartbeatFrame
+ */
+export type HeartbeatFrame = {
+    /**
+     * Type
+     */
+    type: 'heartbeat';
+};
+
+/**
+ * SubscribeFrame
+ */
+export type SubscribeFrame = {
+    /**
+     * Type
+     */
+    type: 'subscribe';
+    /**
+     * Orderid
+     */
+    orderId: string;
+};
+
+/**
+ * UnsubscribeFrame
+ */
+export type UnsubscribeFrame = {
+    /**
+     * Type
+     */
+    type: 'unsubscribe';
+    /**
+     * Orderid
+     */
+    orderId: string;
+};
+
+export type ClientFrame = ({
+    type: 'heartbeat';
+} & HeartbeatFrame) | ({
+    type: 'subscribe';
+} & SubscribeFrame) | ({
+    type: 'unsubscribe';
+} & UnsubscribeFrame);
+
+/**
+ * FieldError
+ */
+export type FieldError = {
+    /**
+     * Field
+     */
+    field: string;
+    /**
+     * Message
+     */
+    message: string;
+};
+
+/**
+ * InvalidInputDetails
+ */
+export type InvalidInputDetails = {
+    /**
+     * Fields
+     */
+    fields: Array<FieldError>;
+};
+
+/**
+ * CodeIncorrectDetails
+ */
+export type CodeIncorrectDetails = {
+    /**
+     * Remainingattempts
+     */
+    remainingAttempts: number;
+};
+
+export type RequestSignInCodeData = {
+    body: SignInCodeCreate;
+    path?: never;
+    query?: never;
+    url: '/auth/code';
+};
+
+export type RequestSignInCodeErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RequestSignInCodeError = RequestSignInCodeErrors[keyof RequestSignInCodeErrors];
+
+export type RequestSignInCodeResponses = {
+    /**
+     * Successful Response
+     */
+    200: SignInCodeRead;
+};
+
+export type RequestSignInCodeResponse = RequestSignInCodeResponses[keyof RequestSignInCodeResponses];
+
+export type VerifySignInCodeData = {
+    body: SignInCreate;
+    path?: never;
+    query?: never;
+    url: '/auth/verify';
+};
+
+export type VerifySignInCodeErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type VerifySignInCodeError = VerifySignInCodeErrors[keyof VerifySignInCodeErrors];
+
+export type VerifySignInCodeResponses = {
+    /**
+     * Successful Response
+     */
+    200: SignInRead;
+};
+
+export type VerifySignInCodeResponse = VerifySignInCodeResponses[keyof VerifySignInCodeResponses];
+
+export type SignOutUserData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/auth/sign-out';
+};
+
+export type SignOutUserErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SignOutUserError = SignOutUserErrors[keyof SignOutUserErrors];
+
+export type SignOutUserResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SignOutUserResponse = SignOutUserResponses[keyof SignOutUserResponses];
+
+export type GetCurrentUserData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/users/me';
+};
+
+export type GetCurrentUserErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetCurrentUserError = GetCurrentUserErrors[keyof GetCurrentUserErrors];
+
+export type GetCurrentUserResponses = {
+    /**
+     * Successful Response
+     */
+    200: UserRead;
+};
+
+export type GetCurrentUserResponse = GetCurrentUserResponses[keyof GetCurrentUserResponses];
+
+export type UpdateCurrentUserData = {
+    body: UserUpdate;
+    path?: never;
+    query?: never;
+    url: '/users/me';
+};
+
+export type UpdateCurrentUserErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateCurrentUserError = UpdateCurrentUserErrors[keyof UpdateCurrentUserErrors];
+
+export type UpdateCurrentUserResponses = {
+    /**
+     * Successful Response
+     */
+    200: UserRead;
+};
+
+export type UpdateCurrentUserResponse = UpdateCurrentUserResponses[keyof UpdateCurrentUserResponses];
+
+export type SendTestAlertData = {
+    body: AlertTestCreate;
+    path?: never;
+    query?: never;
+    url: '/users/me/test-alert';
+};
+
+export type SendTestAlertErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SendTestAlertError = SendTestAlertErrors[keyof SendTestAlertErrors];
+
+export type SendTestAlertResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SendTestAlertResponse = SendTestAlertResponses[keyof SendTestAlertResponses];
+
+export type ListAddressesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/addresses';
+};
+
+export type ListAddressesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListAddressesError = ListAddressesErrors[keyof ListAddressesErrors];
+
+export type ListAddressesResponses = {
+    /**
+     * Response Listaddresses
+     *
+     * Successful Response
+     */
+    200: Array<AddressRead>;
+};
+
+export type ListAddressesResponse = ListAddressesResponses[keyof ListAddressesResponses];
+
+export type CreateAddressData = {
+    body: AddressCreate;
+    path?: never;
+    query?: never;
+    url: '/addresses';
+};
+
+export type CreateAddressErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type CreateAddressError = CreateAddressErrors[keyof CreateAddressErrors];
+
+export type CreateAddressResponses = {
+    /**
+     * Successful Response
+     */
+    201: AddressRead;
+};
+
+export type CreateAddressResponse = CreateAddressResponses[keyof CreateAddressResponses];
+
+export type DeleteAddressData = {
+    body?: never;
+    path: {
+        /**
+         * Addressid
+         */
+        addressId: string;
+    };
+    query?: never;
+    url: '/addresses/{addressId}';
+};
+
+export type DeleteAddressErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type DeleteAddressError = DeleteAddressErrors[keyof DeleteAddressErrors];
+
+export type DeleteAddressResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteAddressResponse = DeleteAddressResponses[keyof DeleteAddressResponses];
+
+export type GetAddressData = {
+    body?: never;
+    path: {
+        /**
+         * Addressid
+         */
+        addressId: string;
+    };
+    query?: never;
+    url: '/addresses/{addressId}';
+};
+
+export type GetAddressErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetAddressError = GetAddressErrors[keyof GetAddressErrors];
+
+export type GetAddressResponses = {
+    /**
+     * Successful Response
+     */
+    200: AddressRead;
+};
+
+export type GetAddressResponse = GetAddressResponses[keyof GetAddressResponses];
+
+export type UpdateAddressData = {
+    body: AddressUpdate;
+    path: {
+        /**
+         * Addressid
+         */
+        addressId: string;
+    };
+    query?: never;
+    url: '/addresses/{addressId}';
+};
+
+export type UpdateAddressErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateAddressError = UpdateAddressErrors[keyof UpdateAddressErrors];
+
+export type UpdateAddressResponses = {
+    /**
+     * Successful Response
+     */
+    200: AddressRead;
+};
+
+export type UpdateAddressResponse = UpdateAddressResponses[keyof UpdateAddressResponses];
+
+export type GetHealthData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/health';
+};
+
+export type GetHealthErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetHealthError = GetHealthErrors[keyof GetHealthErrors];
+
+export type GetHealthResponses = {
+    /**
+     * Successful Response
+     */
+    200: HealthRead;
+};
+
+export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
+
+export type CheckConnectivityData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/connectivity';
+};
+
+export type CheckConnectivityErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type CheckConnectivityError = CheckConnectivityErrors[keyof CheckConnectivityErrors];
+
+export type CheckConnectivityResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type CheckConnectivityResponse = CheckConnectivityResponses[keyof CheckConnectivityResponses];
 
 export type GetEarningsData = {
     body?: never;

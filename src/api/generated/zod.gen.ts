@@ -4,6 +4,48 @@
 import * as z from 'zod';
 
 /**
+ * AddressCreate
+ */
+export const zAddressCreate = z.object({
+    label: z.string().min(1).max(80),
+    text: z.string().min(1).max(200),
+    lat: z.number().gte(-90).lte(90),
+    lng: z.number().gte(-180).lte(180),
+    details: z.string().max(200).optional().default(''),
+    instructions: z.string().max(200).optional().default(''),
+    isDefault: z.boolean().optional().default(false)
+});
+
+/**
+ * AddressRead
+ */
+export const zAddressRead = z.object({
+    id: z.uuid(),
+    label: z.string(),
+    text: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    details: z.string(),
+    instructions: z.string(),
+    isDefault: z.boolean()
+});
+
+/**
+ * AddressUpdate
+ *
+ * An absent field keeps its value. The default changes only by choosing another address.
+ */
+export const zAddressUpdate = z.object({
+    label: z.string().min(1).max(80).nullish(),
+    text: z.string().min(1).max(200).nullish(),
+    lat: z.number().gte(-90).lte(90).nullish(),
+    lng: z.number().gte(-180).lte(180).nullish(),
+    details: z.string().max(200).nullish(),
+    instructions: z.string().max(200).nullish(),
+    isDefault: z.boolean().optional().default(false)
+});
+
+/**
  * AdjustmentCreate
  */
 export const zAdjustmentCreate = z.object({
@@ -91,6 +133,16 @@ export const zAuditEntryPage = z.object({
     items: z.array(zAuditEntryRead),
     nextCursor: z.string().nullable()
 });
+
+/**
+ * Component
+ */
+export const zComponent = z.enum([
+    'postgresql',
+    'redis',
+    'relay',
+    'sweep'
+]);
 
 /**
  * Contact
@@ -199,6 +251,14 @@ export const zErrorBody = z.object({
 });
 
 /**
+ * HealthRead
+ */
+export const zHealthRead = z.object({
+    failedComponents: z.array(zComponent),
+    lastSweepAt: z.iso.datetime({ offset: true }).nullable()
+});
+
+/**
  * JobRead
  */
 export const zJobRead = z.object({
@@ -219,6 +279,15 @@ export const zJobPage = z.object({
     items: z.array(zJobRead),
     nextCursor: z.string().nullable()
 });
+
+/**
+ * Language
+ */
+export const zLanguage = z.enum([
+    'fr',
+    'ar',
+    'en'
+]);
 
 /**
  * MemberRole
@@ -291,6 +360,50 @@ export const zPinUpdate = z.object({
 });
 
 /**
+ * Role
+ */
+export const zRole = z.enum([
+    'customer',
+    'restaurant',
+    'courier',
+    'admin'
+]);
+
+/**
+ * AlertTestCreate
+ */
+export const zAlertTestCreate = z.object({
+    role: zRole.optional().default('customer'),
+    delaySeconds: z.int().gte(0).lte(10).optional().default(0)
+});
+
+/**
+ * SignInCodeCreate
+ */
+export const zSignInCodeCreate = z.object({
+    phone: z.string().max(40)
+});
+
+/**
+ * SignInCodeRead
+ */
+export const zSignInCodeRead = z.object({
+    resendAfterSeconds: z.int(),
+    expiresInSeconds: z.int()
+});
+
+/**
+ * SignInCreate
+ */
+export const zSignInCreate = z.object({
+    phone: z.string().max(40),
+    code: z.string().max(20),
+    name: z.string().min(1).max(80).nullish(),
+    deviceModel: z.string().min(1).max(80).nullish(),
+    appVersion: z.string().min(1).max(80).nullish()
+});
+
+/**
  * StatementRead
  */
 export const zStatementRead = z.object({
@@ -344,6 +457,35 @@ export const zTakingsRead = z.object({
     cancelledCount: z.int(),
     rejectedCount: z.int(),
     modes: z.array(zModeTakings)
+});
+
+/**
+ * UserRead
+ */
+export const zUserRead = z.object({
+    id: z.uuid(),
+    phone: z.string(),
+    name: z.string(),
+    roles: z.array(zRole),
+    language: zLanguage
+});
+
+/**
+ * SignInRead
+ */
+export const zSignInRead = z.object({
+    token: z.string(),
+    user: zUserRead
+});
+
+/**
+ * UserUpdate
+ *
+ * An absent field keeps its value.
+ */
+export const zUserUpdate = z.object({
+    name: z.string().min(1).max(80).nullish(),
+    language: zLanguage.nullish()
 });
 
 /**
@@ -429,6 +571,16 @@ export const zAccountUpdatedEvent = z.object({
 });
 
 /**
+ * ConnectedEvent
+ *
+ * The first frame. Every later event for the user reaches this socket.
+ */
+export const zConnectedEvent = z.object({
+    type: z.literal('connected').default('connected'),
+    user: zUserRead
+});
+
+/**
  * CourierPosition
  */
 export const zCourierPosition = z.object({
@@ -472,15 +624,6 @@ export const zJobOfferEvent = z.object({
     offerId: z.uuid(),
     orderId: z.uuid()
 });
-
-/**
- * Language
- */
-export const zLanguage = z.enum([
-    'fr',
-    'ar',
-    'en'
-]);
 
 /**
  * OrderNewEvent
@@ -548,16 +691,6 @@ export const zResyncEvent = z.object({
 });
 
 /**
- * Role
- */
-export const zRole = z.enum([
-    'customer',
-    'restaurant',
-    'courier',
-    'admin'
-]);
-
-/**
  * SubscribedEvent
  */
 export const zSubscribedEvent = z.object({
@@ -571,27 +704,6 @@ export const zSubscribedEvent = z.object({
 export const zSubscriptionRefusedEvent = z.object({
     type: z.literal('subscription.refused').default('subscription.refused'),
     orderId: z.uuid()
-});
-
-/**
- * UserRead
- */
-export const zUserRead = z.object({
-    id: z.uuid(),
-    phone: z.string(),
-    name: z.string(),
-    roles: z.array(zRole),
-    language: zLanguage
-});
-
-/**
- * ConnectedEvent
- *
- * The first frame. Every later event for the user reaches this socket.
- */
-export const zConnectedEvent = z.object({
-    type: z.literal('connected').default('connected'),
-    user: zUserRead
 });
 
 export const zServerEvent = z.discriminatedUnion('type', [
@@ -609,6 +721,124 @@ export const zServerEvent = z.discriminatedUnion('type', [
     zRestaurantUpdatedEvent,
     zPushEvent
 ]);
+
+/**
+ * HeartbeatFrame
+ */
+export const zHeartbeatFrame = z.object({
+    type: z.literal('heartbeat')
+});
+
+/**
+ * SubscribeFrame
+ */
+export const zSubscribeFrame = z.object({
+    type: z.literal('subscribe'),
+    orderId: z.uuid()
+});
+
+/**
+ * UnsubscribeFrame
+ */
+export const zUnsubscribeFrame = z.object({
+    type: z.literal('unsubscribe'),
+    orderId: z.uuid()
+});
+
+export const zClientFrame = z.discriminatedUnion('type', [
+    zHeartbeatFrame,
+    zSubscribeFrame,
+    zUnsubscribeFrame
+]);
+
+/**
+ * FieldError
+ */
+export const zFieldError = z.object({
+    field: z.string(),
+    message: z.string()
+});
+
+/**
+ * InvalidInputDetails
+ */
+export const zInvalidInputDetails = z.object({
+    fields: z.array(zFieldError)
+});
+
+/**
+ * CodeIncorrectDetails
+ */
+export const zCodeIncorrectDetails = z.object({
+    remainingAttempts: z.int()
+});
+
+/**
+ * Successful Response
+ */
+export const zRequestSignInCodeResponse = zSignInCodeRead;
+
+/**
+ * Successful Response
+ */
+export const zVerifySignInCodeResponse = zSignInRead;
+
+/**
+ * Successful Response
+ */
+export const zSignOutUserResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zGetCurrentUserResponse = zUserRead;
+
+/**
+ * Successful Response
+ */
+export const zUpdateCurrentUserResponse = zUserRead;
+
+/**
+ * Successful Response
+ */
+export const zSendTestAlertResponse = z.void();
+
+/**
+ * Response Listaddresses
+ *
+ * Successful Response
+ */
+export const zListAddressesResponse = z.array(zAddressRead);
+
+/**
+ * Successful Response
+ */
+export const zCreateAddressResponse = zAddressRead;
+
+/**
+ * Successful Response
+ */
+export const zDeleteAddressResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zGetAddressResponse = zAddressRead;
+
+/**
+ * Successful Response
+ */
+export const zUpdateAddressResponse = zAddressRead;
+
+/**
+ * Successful Response
+ */
+export const zGetHealthResponse = zHealthRead;
+
+/**
+ * Successful Response
+ */
+export const zCheckConnectivityResponse = z.void();
 
 /**
  * Successful Response
