@@ -49,7 +49,7 @@ export function Button({
 
   return (
     <Touchable
-      aria-label={accessibilityLabel ?? joinLabels(label, count, amount)}
+      aria-label={accessibilityLabel ?? joinLabels(count, label, amount)}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

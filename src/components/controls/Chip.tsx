@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: 40,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     borderRadius: radius.full,
     backgroundColor: colors.surfaceVariant,
   },

@@ -35,7 +35,7 @@ export function Timeline({
   currentIndex: number;
 }) {
   const { t } = useTranslation();
-  // Up to six labels share the width, so they keep their size and shrink rather than wrap.
+  // Up to six labels share the width, so large text shrinks to fit one line.
   const labelProps = {
     variant: 'caption',
     align: 'center',

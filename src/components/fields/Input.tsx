@@ -30,9 +30,9 @@ export function Input({ variant = 'subtitle', isLeftToRight, ...props }: InputPr
       selectionColor={colors.brand}
       style={[
         styles.input,
-        styles[direction],
+        isLeftToRight && styles.leftAligned,
         props.multiline && styles.multiline,
-        { fontFamily, fontSize },
+        { fontFamily, fontSize, writingDirection: direction },
       ]}
       {...props}
     />
@@ -47,11 +47,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: spacing.sm,
     color: colors.textPrimary,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
+    textAlign: 'start',
   },
-  // An input's alignment is physical on both platforms, unlike that of a text.
-  ltr: { textAlign: 'left', writingDirection: 'ltr' },
-  rtl: { textAlign: 'right', writingDirection: 'rtl' },
+  leftAligned: { textAlign: 'left' },
   multiline: { minHeight: 88, maxHeight: 160, paddingVertical: spacing.md, verticalAlign: 'top' },
 });

@@ -19,7 +19,7 @@ export function PickerField({ valueText, placeholder, onPress, ...frameProps }: 
   return (
     <FieldFrame {...frameProps}>
       <Touchable
-        aria-label={joinLabels(frameProps.label, valueText)}
+        aria-label={joinLabels(frameProps.label, valueText ?? placeholder)}
         onPress={() => onPress()}
         style={getFieldBoxStyle(false, frameProps.error)}
       >

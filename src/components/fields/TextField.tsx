@@ -7,6 +7,8 @@ import { Text } from '../base/Text';
 import { FieldFrame, type FieldFrameProps, getFieldBoxStyle } from './FieldFrame';
 import { Input, type InputProps } from './Input';
 
+const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
+
 export type TextFieldProps = InputProps &
   FieldFrameProps & {
     /** A calling code. The field then stays left to right in every language. */
@@ -32,7 +34,7 @@ export function TextField({
 
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} style={style}>
-      <View style={[getFieldBoxStyle(isFocused, error), hasPrefix && styles.leftToRight]}>
+      <View style={[getFieldBoxStyle(isFocused, error), hasPrefix && LEFT_TO_RIGHT]}>
         {hasPrefix && (
           <>
             <Text variant="subtitle" weight="medium">
@@ -66,6 +68,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  leftToRight: { direction: 'ltr' },
   separator: { width: 1, height: 24, backgroundColor: colors.divider },
 });

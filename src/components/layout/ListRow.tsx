@@ -40,7 +40,11 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !end,
   isDense,
 }: ListRowProps) {
-  const subtitleText = typeof subtitle === 'string' ? subtitle : undefined;
+  // With custom elements in the row, the platform builds the name from the visible text.
+  const accessibilityLabel =
+    !start && (typeof subtitle === 'string' || subtitle === undefined)
+      ? joinLabels(title, subtitle, value)
+      : undefined;
   const contentStyle = [styles.content, !isDense && styles.padded];
   const content = (
     <>
@@ -68,7 +72,7 @@ export function ListRow({
     <Row gap="md">
       {onPress ? (
         <Touchable
-          aria-label={joinLabels(title, subtitleText, value)}
+          aria-label={accessibilityLabel}
           onPress={() => onPress()}
           style={[contentStyle, styles.target]}
         >

@@ -6,7 +6,7 @@ import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { ScreenFooter } from '../screen/ScreenFooter';
-import { useBottomInset } from '../screen/useBottomInset';
+import { getBottomPadding, useBottomInset } from '../screen/useBottomInset';
 import { SheetHandle } from '../sheets/SheetHandle';
 
 const SWIPE_DISTANCE = 16;
@@ -32,7 +32,7 @@ export function MapPanel({ children, footer, details }: MapPanelProps) {
       }),
     [isExpanded],
   );
-  const paddingBottom = footer ? spacing.xs : Math.max(bottomInset, spacing.lg);
+  const paddingBottom = footer ? spacing.xs : getBottomPadding(bottomInset);
 
   return (
     <View style={styles.panel} {...(details && swipe.panHandlers)}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, shadows, spacing } from '../../theme';
-import { useBottomInset } from './useBottomInset';
+import { getBottomPadding, useBottomInset } from './useBottomInset';
 
 type ScreenFooterProps = {
   children: ReactNode;
@@ -11,7 +11,7 @@ type ScreenFooterProps = {
 };
 
 export function ScreenFooter({ children, isFlat }: ScreenFooterProps) {
-  const paddingBottom = Math.max(useBottomInset(), spacing.lg);
+  const paddingBottom = getBottomPadding(useBottomInset());
   return (
     <View style={[styles.footer, !isFlat && styles.elevated, { paddingBottom }]}>{children}</View>
   );

@@ -54,11 +54,6 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               {tabBarIcon?.({ focused: isSelected, color: colors[color], size: ICON_SIZE })}
-              {tabBarBadge ? (
-                <View style={styles.count}>
-                  <CountBubble count={tabBarBadge} variant="tab" />
-                </View>
-              ) : null}
             </View>
             <Text
               variant="caption"
@@ -68,6 +63,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             >
               {title}
             </Text>
+            {tabBarBadge ? (
+              <View style={styles.count}>
+                <CountBubble count={tabBarBadge} variant="tab" />
+              </View>
+            ) : null}
           </Touchable>
         );
       })}
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   selectedPill: { backgroundColor: colors.primaryContainer },
-  count: { position: 'absolute', top: -3, end: 2 },
+  count: { position: 'absolute', top: 3, start: '50%', marginStart: spacing.sm },
 });

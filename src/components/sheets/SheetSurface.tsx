@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durationsMs, opacities, radius, spacing } from '../../theme';
+import { getBottomPadding } from '../screen/useBottomInset';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useIsTopSheet } from './SheetProvider';
 
@@ -64,7 +65,7 @@ export function SheetSurface({ isOpen, onClose, content }: SheetSurfaceProps) {
     }
   }
 
-  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  const paddingBottom = getBottomPadding(insets.bottom);
   const footer = content.footer ? (
     <View
       style={[styles.footer, { paddingBottom }]}
