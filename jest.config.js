@@ -1,9 +1,8 @@
-module.exports = {
+const iosProject = {
   preset: 'jest-expo',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
   testMatch: ['**/*.test.{js,ts,tsx}'],
-  testTimeout: 30_000,
   moduleNameMapper: {
     // Only the Node build reaches the loopback HTTP servers that tests start.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
@@ -16,3 +15,12 @@ module.exports = {
     'node_modules/(?!(@?react-native|@react-navigation|@?expo|@gorhom|@shopify/flash-list|@formatjs|standard-navigation))',
   ],
 };
+
+const androidProject = {
+  ...iosProject,
+  displayName: 'android',
+  preset: 'jest-expo/android',
+  testMatch: ['<rootDir>/src/device/productionEntry.test.tsx'],
+};
+
+module.exports = { testTimeout: 30_000, projects: [iosProject, androidProject] };

@@ -7,9 +7,8 @@ const httpClient = axios.create({ adapter: 'fetch' });
 export async function readLatestSms(apiUrl: string, phone?: string): Promise<string | null> {
   const response = await httpClient.get<{ text: string | null }>(`${apiUrl}/dev/sms`, {
     params: { phone },
-    validateStatus: status => status === 200 || status === 404,
   });
-  return response.data.text ?? null;
+  return response.data.text;
 }
 
 export async function readSignInCode(apiUrl: string, phone: string): Promise<string> {
@@ -20,18 +19,13 @@ export async function readSignInCode(apiUrl: string, phone: string): Promise<str
   return code;
 }
 
-/** Runs the real sign-in exchange and returns the token. A new number needs `name`. */
-export async function signInThroughApi(
-  apiUrl: string,
-  phone: string,
-  name?: string,
-): Promise<string> {
+/** Runs the real sign-in exchange and returns the token. */
+export async function signInThroughApi(apiUrl: string, phone: string): Promise<string> {
   await httpClient.post(`${apiUrl}/auth/code`, { phone });
   const code = await readSignInCode(apiUrl, phone);
   const response = await httpClient.post<{ token: string }>(`${apiUrl}/auth/verify`, {
     phone,
     code,
-    name,
   });
   return response.data.token;
 }

@@ -19,3 +19,11 @@ jest.mock('react-native-flash-message', () => ({
 
 // The bottom sheet passes dependency arrays, which Reanimated reports on every render.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// The test renderer has no node handles, so every bottom sheet prints this warning.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).includes("Couldn't find the scrollable node handle id")) {
+    printWarning(message, ...details);
+  }
+};

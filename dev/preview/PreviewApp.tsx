@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '../../src/App';
+import { useDirection, useLanguage } from '../../src/i18n';
 import type { Services } from '../../src/services/Services';
 
 export function PreviewApp({ services }: { services: Services }) {
-  const { i18n } = useTranslation();
   // react-native-web mirrors `start` and `end` by these props, which React Native's types lack.
-  const localeProps = { dir: i18n.dir(), lang: i18n.language };
+  const localeProps = { dir: useDirection(), lang: useLanguage() };
   return (
     <View {...localeProps} role="main" style={styles.app}>
       <App services={services} />

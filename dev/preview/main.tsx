@@ -1,6 +1,7 @@
 import './tabStorage';
 
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 
 import { geocodeService } from '../../src/services/geocode';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
@@ -32,6 +33,8 @@ persistPhoneSettings(phone);
 bindAppState(phone);
 bindNetwork(phone);
 defineFocusedInputGetter();
+// On by default on a phone. Without it an inactive tab stays focusable.
+enableScreens();
 startTrackerSimulation(phone);
 window.previewControl = { phone, pressNotification: index => pressNotification(phone, index) };
 

@@ -1,6 +1,8 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import type { PreviewOptions } from '../../dev/preview/PreviewControl';
+import { i18n } from '../../src/i18n/i18n';
 import type { Coordinate } from '../../src/lib/coordinate';
 import type { Actor } from './api';
 import {
@@ -20,6 +22,8 @@ export type PhoneFixtureOptions = { language: string };
 type PhoneOptions = PreviewOptions & { user?: Actor };
 
 type Fixtures = {
+  /** The app's text in `language`: `t('common:actions.save')`. */
+  t: TFunction;
   /** Where phones start, and where this test's data lies. No other test has data within reach. */
   location: Coordinate;
   /** 1 km north of `location`. */
@@ -35,6 +39,7 @@ type Fixtures = {
 
 export const test = base.extend<Fixtures & PhoneFixtureOptions>({
   language: ['en', { option: true }],
+  t: async ({ language }, use) => use(i18n.getFixedT(language)),
   location: async ({}, use) => use(await allocateLocation()),
   restaurant: async ({ location }, use) => use(await createRestaurant(offsetNorth(location, 1))),
   customer: async ({ location }, use) => use(await createCustomer(location)),
