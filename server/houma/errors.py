@@ -39,6 +39,18 @@ class ErrorCode(StrEnum):
 
     # Restaurants and menus
     RESTAURANT_CLOSED = "restaurant_closed", 409
+    RESTAURANT_NOT_READY = "restaurant_not_ready", 409
+    RESTAURANT_ALREADY_VERIFIED = "restaurant_already_verified", 409
+    SCHEDULES_OVERLAP = "schedules_overlap", 422
+    ALREADY_RESTAURANT_MEMBER = "already_restaurant_member", 409
+    TEAM_FULL = "team_full", 409
+    LAST_OWNER = "last_owner", 409
+    MEMBER_ON_DELIVERY = "member_on_delivery", 409
+    MENU_FULL = "menu_full", 409
+    MENU_CHANGED = "menu_changed", 409
+    PHOTO_TOO_LARGE = "photo_too_large", 413
+    PHOTO_INVALID = "photo_invalid", 422
+    PHOTO_EXPIRED = "photo_expired", 422
 
     # Orders, couriers and dispatch
     BASKET_CHANGED = "basket_changed", 409
