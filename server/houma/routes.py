@@ -9,7 +9,14 @@ from houma.cash.courier_router import router as courier_cash_router
 from houma.cash.staff_router import router as staff_cash_router
 from houma.errors import ErrorBody
 from houma.health import router as health_router
+from houma.menus.editor_router import router as menu_editor_router
+from houma.menus.photo_router import router as photos_router
+from houma.menus.router import router as menus_router
+from houma.restaurants.router import router as restaurants_router
+from houma.restaurants.staff_router import router as restaurant_staff_router
+from houma.restaurants.team_router import router as team_router
 from houma.users.router import router as users_router
+from houma.zones.suggestion_router import router as zone_suggestion_router
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -29,6 +36,13 @@ api_router.include_router(addresses_router)
 api_router.include_router(health_router)
 
 # Restaurants and menus
+api_router.include_router(zone_suggestion_router)
+api_router.include_router(restaurants_router)
+api_router.include_router(restaurant_staff_router)
+api_router.include_router(team_router)
+api_router.include_router(menus_router)
+api_router.include_router(menu_editor_router)
+api_router.include_router(photos_router)
 
 # Orders, couriers and dispatch
 

@@ -10,6 +10,7 @@ from pydantic import TypeAdapter
 from houma.auth.tasks import delete_expired_credentials
 from houma.clock import get_current_time
 from houma.config import Settings
+from houma.menus.photo_storage import delete_expired_photos
 from houma.runtime import Runtime, Services
 
 SWEEP_INTERVAL_SECONDS = 2
@@ -19,6 +20,7 @@ TIME_ADAPTER = TypeAdapter(datetime)
 # Each task with its interval in seconds. Every task is safe to run twice or concurrently.
 PERIODIC_TASKS: list[tuple[Callable[[Runtime], None], int]] = [
     (delete_expired_credentials, MAINTENANCE_INTERVAL_SECONDS),
+    (delete_expired_photos, MAINTENANCE_INTERVAL_SECONDS),
 ]
 
 logger = structlog.get_logger()

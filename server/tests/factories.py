@@ -10,6 +10,7 @@ from houma.clock import get_current_time
 from houma.couriers.models import Courier, VehicleType
 from houma.geometry import EARTH_RADIUS_KM, Coordinate
 from houma.menus.models import MenuCategory, MenuItem
+from houma.restaurants.menu_summary import refresh_menu_summary
 from houma.restaurants.models import MemberRole, Restaurant, RestaurantMember
 from houma.users.models import Role, User, Verification
 from houma.zones.models import Zone
@@ -26,9 +27,18 @@ def bind_runtime(runtime):
     _runtime = runtime
 
 
+def refresh_derived_columns(session, row):
+    session.flush()
+    if isinstance(row, Restaurant):
+        refresh_menu_summary(session, row)
+    elif isinstance(row, MenuCategory | MenuItem):
+        refresh_menu_summary(session, session.get(Restaurant, row.restaurant_id))
+
+
 def save_row(row):
     with _runtime.begin_transaction() as session:
         session.add(row)
+        refresh_derived_columns(session, row)
     return row
 
 
@@ -43,6 +53,7 @@ def update_row(row, **values):
         session.refresh(row)
         for name, value in values.items():
             setattr(row, name, value)
+        refresh_derived_columns(session, row)
     return row
 
 

@@ -23,6 +23,7 @@ from houma.zones.models import Zone
 
 MIN_PREP_MINUTES = 5
 MAX_PREP_MINUTES = 120
+DEFAULT_PREP_MINUTES = 20
 AUTO_CLOSE_TIMEOUT_COUNT = 2
 
 # Queries repeat this text, without parameters, so that the planner can use the partial indexes.
@@ -87,7 +88,7 @@ class Restaurant(Base):
     pickup_enabled: Mapped[bool] = mapped_column(default=True)
     self_delivery_enabled: Mapped[bool] = mapped_column(default=False)
     min_order_mad: Mapped[Decimal] = mapped_column(default=Decimal(0))
-    avg_prep_min: Mapped[int] = mapped_column(default=20)
+    avg_prep_min: Mapped[int] = mapped_column(default=DEFAULT_PREP_MINUTES)
 
     # Written by `refresh_menu_summary` on each edit, so that lists read one row per restaurant.
     menu_version: Mapped[int] = mapped_column(default=0)

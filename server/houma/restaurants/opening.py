@@ -3,7 +3,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Integer, and_, bindparam, case, or_, text
+from sqlalchemy import Integer, and_, bindparam, case, or_
 
 from houma.restaurants.hours import (
     MINUTES_PER_DAY,
@@ -12,7 +12,7 @@ from houma.restaurants.hours import (
     list_open_ranges,
     to_local_minute,
 )
-from houma.restaurants.models import LISTED_CONDITION, Restaurant
+from houma.restaurants.models import Restaurant
 from houma.schemas import ApiModel
 
 LOOKAHEAD_DAYS = 8
@@ -60,9 +60,8 @@ def is_restaurant_open(restaurant: Restaurant, now: datetime) -> bool:
 
 _local_minute = bindparam("local_minute", type_=Integer)
 
-# The SQL form of `is_restaurant_open`. `build_open_parameters` supplies its parameters.
-IS_OPEN_CONDITION = and_(
-    text(LISTED_CONDITION),
+# With `LISTED_CONDITION`, the SQL form of `is_restaurant_open`.
+IS_IN_HOURS_CONDITION = and_(
     or_(Restaurant.paused_until.is_(None), Restaurant.paused_until <= bindparam("now")),
     case(
         (

@@ -8,10 +8,12 @@ from collections.abc import Sequence
 from houma.restaurants.synonyms import SYNONYM_GROUPS
 
 MAX_QUERY_WORDS = 6
-MIN_SYNONYM_PREFIX_LENGTH = 4
+MIN_SYNONYM_PREFIX_LENGTH = 3
+MIN_PLURAL_LENGTH = 5
 MIN_ARABIC_STEM_LENGTH = 2
 ARABIC_ARTICLES = ("بال", "وال", "ال")
 WORD_PATTERN = re.compile(r"[^\W_]+")
+APOSTROPHE_PATTERN = re.compile("['’]")
 LETTER_FOLDING = str.maketrans(
     {"ة": "ه", "ى": "ي", "ی": "ي", "ٱ": "ا", "ـ": "", "œ": "oe", "æ": "ae"}
     | dict.fromkeys("کگڭݣ", "ك")
@@ -41,7 +43,8 @@ def build_search_vector(names: Sequence[str]) -> str:
     """Give the words of each name one shared position, which `<0>` in a query requires."""
     positions_by_term: dict[str, list[str]] = defaultdict(list)
     for position, name in enumerate(names, start=1):
-        words = split_words(name)
+        # "M'semen" is also typed as one word.
+        words = split_words(f"{name} {APOSTROPHE_PATTERN.sub('', name)}")
         for term in {*words, *map(strip_article, words)}:
             positions_by_term[term].append(str(position))
     return " ".join(
@@ -55,7 +58,7 @@ FOLDED_SYNONYM_GROUPS = [split_words(group) for group in SYNONYM_GROUPS]
 def build_word_query(word: str) -> str:
     stem = strip_article(word)
     is_long = len(stem) >= MIN_SYNONYM_PREFIX_LENGTH
-    singular = stem.removesuffix("s") if is_long else stem
+    singular = stem.removesuffix("s") if len(stem) >= MIN_PLURAL_LENGTH else stem
     alternatives = [f"'{prefix}':*" for prefix in sorted({word, singular})]
     for group in FOLDED_SYNONYM_GROUPS:
         if any(item in (stem, singular) or (is_long and item.startswith(stem)) for item in group):
