@@ -1,10 +1,10 @@
 // @ts-nocheck
 // Generated from server/openapi.json by `npm run api:generate`.
 
-import type { Client, ClientMeta, Options as Options2, RequestResult, TDataShape } from './client';
+import { type Client, type ClientMeta, formDataBodySerializer, type Options as Options2, type RequestResult, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AdjustCashBalanceData, AdjustCashBalanceErrors, AdjustCashBalanceResponses, ApproveRestaurantData, ApproveRestaurantErrors, ApproveRestaurantResponses, ChangeRestaurantZoneData, ChangeRestaurantZoneErrors, ChangeRestaurantZoneResponses, CheckConnectivityData, CheckConnectivityErrors, CheckConnectivityResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateZoneData, CreateZoneErrors, CreateZoneResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteZoneData, DeleteZoneErrors, DeleteZoneResponses, GetAddressData, GetAddressErrors, GetAddressResponses, GetAdminRestaurantData, GetAdminRestaurantErrors, GetAdminRestaurantResponses, GetCourierStatementData, GetCourierStatementErrors, GetCourierStatementResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetEarningsData, GetEarningsErrors, GetEarningsResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetRestaurantStatementData, GetRestaurantStatementErrors, GetRestaurantStatementResponses, GetTakingsData, GetTakingsErrors, GetTakingsResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListAdminCourierStatementsData, ListAdminCourierStatementsErrors, ListAdminCourierStatementsResponses, ListAdminPaymentsData, ListAdminPaymentsErrors, ListAdminPaymentsResponses, ListAdminRestaurantStatementsData, ListAdminRestaurantStatementsErrors, ListAdminRestaurantStatementsResponses, ListAdminZonesData, ListAdminZonesErrors, ListAdminZonesResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListCounterPaymentsData, ListCounterPaymentsErrors, ListCounterPaymentsResponses, ListCourierJobsData, ListCourierJobsErrors, ListCourierJobsResponses, ListCourierPaymentsData, ListCourierPaymentsErrors, ListCourierPaymentsResponses, ListCourierStatementsData, ListCourierStatementsErrors, ListCourierStatementsResponses, ListRestaurantApplicationsData, ListRestaurantApplicationsErrors, ListRestaurantApplicationsResponses, ListRestaurantPaymentsData, ListRestaurantPaymentsErrors, ListRestaurantPaymentsResponses, ListRestaurantStatementsData, ListRestaurantStatementsErrors, ListRestaurantStatementsResponses, MoveRestaurantPinData, MoveRestaurantPinErrors, MoveRestaurantPinResponses, RecordCounterPaymentData, RecordCounterPaymentErrors, RecordCounterPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RecordRefundData, RecordRefundErrors, RecordRefundResponses, RejectRestaurantData, RejectRestaurantErrors, RejectRestaurantResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, RestoreRestaurantData, RestoreRestaurantErrors, RestoreRestaurantResponses, SendTestAlertData, SendTestAlertErrors, SendTestAlertResponses, SignOutUserData, SignOutUserErrors, SignOutUserResponses, SuspendRestaurantData, SuspendRestaurantErrors, SuspendRestaurantResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateZoneData, UpdateZoneErrors, UpdateZoneResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
-import { zAdjustCashBalanceResponse, zApproveRestaurantResponse, zChangeRestaurantZoneResponse, zCheckConnectivityResponse, zCreateAddressResponse, zCreateZoneResponse, zDeleteAddressResponse, zDeleteZoneResponse, zGetAddressResponse, zGetAdminRestaurantResponse, zGetCourierStatementResponse, zGetCurrentUserResponse, zGetEarningsResponse, zGetHealthResponse, zGetRestaurantStatementResponse, zGetTakingsResponse, zListAddressesResponse, zListAdminCourierStatementsResponse, zListAdminPaymentsResponse, zListAdminRestaurantStatementsResponse, zListAdminZonesResponse, zListAuditEntriesResponse, zListCounterPaymentsResponse, zListCourierJobsResponse, zListCourierPaymentsResponse, zListCourierStatementsResponse, zListRestaurantApplicationsResponse, zListRestaurantPaymentsResponse, zListRestaurantStatementsResponse, zMoveRestaurantPinResponse, zRecordCounterPaymentResponse, zRecordPaymentResponse, zRecordRefundResponse, zRejectRestaurantResponse, zRequestSignInCodeResponse, zRestoreRestaurantResponse, zSendTestAlertResponse, zSignOutUserResponse, zSuspendRestaurantResponse, zUpdateAddressResponse, zUpdateCurrentUserResponse, zUpdateZoneResponse, zVerifySignInCodeResponse } from './zod.gen';
+import type { AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AdjustCashBalanceData, AdjustCashBalanceErrors, AdjustCashBalanceResponses, ApproveRestaurantData, ApproveRestaurantErrors, ApproveRestaurantResponses, CancelInvitationData, CancelInvitationErrors, CancelInvitationResponses, ChangeRestaurantZoneData, ChangeRestaurantZoneErrors, ChangeRestaurantZoneResponses, CheckConnectivityData, CheckConnectivityErrors, CheckConnectivityResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateMenuCategoryData, CreateMenuCategoryErrors, CreateMenuCategoryResponses, CreateMenuItemData, CreateMenuItemErrors, CreateMenuItemResponses, CreateZoneData, CreateZoneErrors, CreateZoneResponses, DeclineInvitationData, DeclineInvitationErrors, DeclineInvitationResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteMenuCategoryData, DeleteMenuCategoryErrors, DeleteMenuCategoryResponses, DeleteMenuItemData, DeleteMenuItemErrors, DeleteMenuItemResponses, DeleteZoneData, DeleteZoneErrors, DeleteZoneResponses, GetAddressData, GetAddressErrors, GetAddressResponses, GetAdminRestaurantData, GetAdminRestaurantErrors, GetAdminRestaurantResponses, GetCourierStatementData, GetCourierStatementErrors, GetCourierStatementResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetEarningsData, GetEarningsErrors, GetEarningsResponses, GetEditableMenuData, GetEditableMenuErrors, GetEditableMenuResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetMenuData, GetMenuErrors, GetMenuResponses, GetMyRestaurantData, GetMyRestaurantErrors, GetMyRestaurantResponses, GetRestaurantData, GetRestaurantErrors, GetRestaurantResponses, GetRestaurantStatementData, GetRestaurantStatementErrors, GetRestaurantStatementResponses, GetTakingsData, GetTakingsErrors, GetTakingsResponses, GetTeamData, GetTeamErrors, GetTeamResponses, GetZoneSuggestionData, GetZoneSuggestionErrors, GetZoneSuggestionResponses, InviteTeamMemberData, InviteTeamMemberErrors, InviteTeamMemberResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListAdminCourierStatementsData, ListAdminCourierStatementsErrors, ListAdminCourierStatementsResponses, ListAdminPaymentsData, ListAdminPaymentsErrors, ListAdminPaymentsResponses, ListAdminRestaurantStatementsData, ListAdminRestaurantStatementsErrors, ListAdminRestaurantStatementsResponses, ListAdminZonesData, ListAdminZonesErrors, ListAdminZonesResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListCounterPaymentsData, ListCounterPaymentsErrors, ListCounterPaymentsResponses, ListCourierJobsData, ListCourierJobsErrors, ListCourierJobsResponses, ListCourierPaymentsData, ListCourierPaymentsErrors, ListCourierPaymentsResponses, ListCourierStatementsData, ListCourierStatementsErrors, ListCourierStatementsResponses, ListRestaurantApplicationsData, ListRestaurantApplicationsErrors, ListRestaurantApplicationsResponses, ListRestaurantPaymentsData, ListRestaurantPaymentsErrors, ListRestaurantPaymentsResponses, ListRestaurantsData, ListRestaurantsErrors, ListRestaurantsResponses, ListRestaurantStatementsData, ListRestaurantStatementsErrors, ListRestaurantStatementsResponses, MoveRestaurantPinData, MoveRestaurantPinErrors, MoveRestaurantPinResponses, PauseRestaurantData, PauseRestaurantErrors, PauseRestaurantResponses, RecordCounterPaymentData, RecordCounterPaymentErrors, RecordCounterPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RecordRefundData, RecordRefundErrors, RecordRefundResponses, RejectRestaurantData, RejectRestaurantErrors, RejectRestaurantResponses, RemoveTeamMemberData, RemoveTeamMemberErrors, RemoveTeamMemberResponses, RenameMenuCategoryData, RenameMenuCategoryErrors, RenameMenuCategoryResponses, ReorderMenuCategoriesData, ReorderMenuCategoriesErrors, ReorderMenuCategoriesResponses, ReorderMenuItemsData, ReorderMenuItemsErrors, ReorderMenuItemsResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, RestoreRestaurantData, RestoreRestaurantErrors, RestoreRestaurantResponses, ResubmitRestaurantApplicationData, ResubmitRestaurantApplicationErrors, ResubmitRestaurantApplicationResponses, ResumeRestaurantData, ResumeRestaurantErrors, ResumeRestaurantResponses, SendTestAlertData, SendTestAlertErrors, SendTestAlertResponses, SignOutUserData, SignOutUserErrors, SignOutUserResponses, SubmitRestaurantApplicationData, SubmitRestaurantApplicationErrors, SubmitRestaurantApplicationResponses, SuspendRestaurantData, SuspendRestaurantErrors, SuspendRestaurantResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateMenuItemData, UpdateMenuItemErrors, UpdateMenuItemResponses, UpdateRestaurantSettingsData, UpdateRestaurantSettingsErrors, UpdateRestaurantSettingsResponses, UpdateTeamMemberData, UpdateTeamMemberErrors, UpdateTeamMemberResponses, UpdateZoneData, UpdateZoneErrors, UpdateZoneResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
+import { zAcceptInvitationResponse, zAdjustCashBalanceResponse, zApproveRestaurantResponse, zCancelInvitationResponse, zChangeRestaurantZoneResponse, zCheckConnectivityResponse, zCreateAddressResponse, zCreateMenuCategoryResponse, zCreateMenuItemResponse, zCreateZoneResponse, zDeclineInvitationResponse, zDeleteAddressResponse, zDeleteMenuCategoryResponse, zDeleteMenuItemResponse, zDeleteZoneResponse, zGetAddressResponse, zGetAdminRestaurantResponse, zGetCourierStatementResponse, zGetCurrentUserResponse, zGetEarningsResponse, zGetEditableMenuResponse, zGetHealthResponse, zGetMenuResponse, zGetMyRestaurantResponse, zGetRestaurantResponse, zGetRestaurantStatementResponse, zGetTakingsResponse, zGetTeamResponse, zGetZoneSuggestionResponse, zInviteTeamMemberResponse, zListAddressesResponse, zListAdminCourierStatementsResponse, zListAdminPaymentsResponse, zListAdminRestaurantStatementsResponse, zListAdminZonesResponse, zListAuditEntriesResponse, zListCounterPaymentsResponse, zListCourierJobsResponse, zListCourierPaymentsResponse, zListCourierStatementsResponse, zListRestaurantApplicationsResponse, zListRestaurantPaymentsResponse, zListRestaurantsResponse, zListRestaurantStatementsResponse, zMoveRestaurantPinResponse, zPauseRestaurantResponse, zRecordCounterPaymentResponse, zRecordPaymentResponse, zRecordRefundResponse, zRejectRestaurantResponse, zRemoveTeamMemberResponse, zRenameMenuCategoryResponse, zReorderMenuCategoriesResponse, zReorderMenuItemsResponse, zRequestSignInCodeResponse, zRestoreRestaurantResponse, zResubmitRestaurantApplicationResponse, zResumeRestaurantResponse, zSendTestAlertResponse, zSignOutUserResponse, zSubmitRestaurantApplicationResponse, zSuspendRestaurantResponse, zUpdateAddressResponse, zUpdateCurrentUserResponse, zUpdateMenuItemResponse, zUpdateRestaurantSettingsResponse, zUpdateTeamMemberResponse, zUpdateZoneResponse, zUploadPhotoResponse, zVerifySignInCodeResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -193,6 +193,352 @@ export const checkConnectivity = <ThrowOnError extends boolean = true>(options?:
     responseValidator: async (data) => await zCheckConnectivityResponse.parseAsync(data),
     url: '/connectivity',
     ...options
+});
+
+/**
+ * Get Zone Suggestion
+ */
+export const getZoneSuggestion = <ThrowOnError extends boolean = true>(options: Options<GetZoneSuggestionData, ThrowOnError>): RequestResult<GetZoneSuggestionResponses, GetZoneSuggestionErrors, ThrowOnError> => (options.client ?? client).get<GetZoneSuggestionResponses, GetZoneSuggestionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetZoneSuggestionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/zones/suggestion',
+    ...options
+});
+
+/**
+ * List Restaurants
+ */
+export const listRestaurants = <ThrowOnError extends boolean = true>(options: Options<ListRestaurantsData, ThrowOnError>): RequestResult<ListRestaurantsResponses, ListRestaurantsErrors, ThrowOnError> => (options.client ?? client).get<ListRestaurantsResponses, ListRestaurantsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListRestaurantsResponse.parseAsync(data),
+    url: '/restaurants',
+    ...options
+});
+
+/**
+ * Submit Restaurant Application
+ */
+export const submitRestaurantApplication = <ThrowOnError extends boolean = true>(options: Options<SubmitRestaurantApplicationData, ThrowOnError>): RequestResult<SubmitRestaurantApplicationResponses, SubmitRestaurantApplicationErrors, ThrowOnError> => (options.client ?? client).post<SubmitRestaurantApplicationResponses, SubmitRestaurantApplicationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSubmitRestaurantApplicationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Restaurant
+ */
+export const getRestaurant = <ThrowOnError extends boolean = true>(options: Options<GetRestaurantData, ThrowOnError>): RequestResult<GetRestaurantResponses, GetRestaurantErrors, ThrowOnError> => (options.client ?? client).get<GetRestaurantResponses, GetRestaurantErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetRestaurantResponse.parseAsync(data),
+    url: '/restaurants/{restaurantId}',
+    ...options
+});
+
+/**
+ * Get My Restaurant
+ */
+export const getMyRestaurant = <ThrowOnError extends boolean = true>(options?: Options<GetMyRestaurantData, ThrowOnError>): RequestResult<GetMyRestaurantResponses, GetMyRestaurantErrors, ThrowOnError> => (options?.client ?? client).get<GetMyRestaurantResponses, GetMyRestaurantErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetMyRestaurantResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/me/restaurant',
+    ...options
+});
+
+/**
+ * Resubmit Restaurant Application
+ */
+export const resubmitRestaurantApplication = <ThrowOnError extends boolean = true>(options: Options<ResubmitRestaurantApplicationData, ThrowOnError>): RequestResult<ResubmitRestaurantApplicationResponses, ResubmitRestaurantApplicationErrors, ThrowOnError> => (options.client ?? client).put<ResubmitRestaurantApplicationResponses, ResubmitRestaurantApplicationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zResubmitRestaurantApplicationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/application',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Update Restaurant Settings
+ */
+export const updateRestaurantSettings = <ThrowOnError extends boolean = true>(options: Options<UpdateRestaurantSettingsData, ThrowOnError>): RequestResult<UpdateRestaurantSettingsResponses, UpdateRestaurantSettingsErrors, ThrowOnError> => (options.client ?? client).patch<UpdateRestaurantSettingsResponses, UpdateRestaurantSettingsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateRestaurantSettingsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/settings',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Resume Restaurant
+ */
+export const resumeRestaurant = <ThrowOnError extends boolean = true>(options: Options<ResumeRestaurantData, ThrowOnError>): RequestResult<ResumeRestaurantResponses, ResumeRestaurantErrors, ThrowOnError> => (options.client ?? client).delete<ResumeRestaurantResponses, ResumeRestaurantErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zResumeRestaurantResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/pause',
+    ...options
+});
+
+/**
+ * Pause Restaurant
+ */
+export const pauseRestaurant = <ThrowOnError extends boolean = true>(options: Options<PauseRestaurantData, ThrowOnError>): RequestResult<PauseRestaurantResponses, PauseRestaurantErrors, ThrowOnError> => (options.client ?? client).put<PauseRestaurantResponses, PauseRestaurantErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zPauseRestaurantResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/pause',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Team
+ */
+export const getTeam = <ThrowOnError extends boolean = true>(options: Options<GetTeamData, ThrowOnError>): RequestResult<GetTeamResponses, GetTeamErrors, ThrowOnError> => (options.client ?? client).get<GetTeamResponses, GetTeamErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetTeamResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/team',
+    ...options
+});
+
+/**
+ * Invite Team Member
+ */
+export const inviteTeamMember = <ThrowOnError extends boolean = true>(options: Options<InviteTeamMemberData, ThrowOnError>): RequestResult<InviteTeamMemberResponses, InviteTeamMemberErrors, ThrowOnError> => (options.client ?? client).post<InviteTeamMemberResponses, InviteTeamMemberErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zInviteTeamMemberResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/invitations',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Cancel Invitation
+ */
+export const cancelInvitation = <ThrowOnError extends boolean = true>(options: Options<CancelInvitationData, ThrowOnError>): RequestResult<CancelInvitationResponses, CancelInvitationErrors, ThrowOnError> => (options.client ?? client).delete<CancelInvitationResponses, CancelInvitationErrors, ThrowOnError>({
+    responseValidator: async (data) => await zCancelInvitationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/invitations/{invitationId}',
+    ...options
+});
+
+/**
+ * Remove Team Member
+ *
+ * An owner removes any member. Any member leaves by passing their own id.
+ */
+export const removeTeamMember = <ThrowOnError extends boolean = true>(options: Options<RemoveTeamMemberData, ThrowOnError>): RequestResult<RemoveTeamMemberResponses, RemoveTeamMemberErrors, ThrowOnError> => (options.client ?? client).delete<RemoveTeamMemberResponses, RemoveTeamMemberErrors, ThrowOnError>({
+    responseValidator: async (data) => await zRemoveTeamMemberResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/members/{userId}',
+    ...options
+});
+
+/**
+ * Update Team Member
+ */
+export const updateTeamMember = <ThrowOnError extends boolean = true>(options: Options<UpdateTeamMemberData, ThrowOnError>): RequestResult<UpdateTeamMemberResponses, UpdateTeamMemberErrors, ThrowOnError> => (options.client ?? client).patch<UpdateTeamMemberResponses, UpdateTeamMemberErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateTeamMemberResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/members/{userId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Accept Invitation
+ */
+export const acceptInvitation = <ThrowOnError extends boolean = true>(options: Options<AcceptInvitationData, ThrowOnError>): RequestResult<AcceptInvitationResponses, AcceptInvitationErrors, ThrowOnError> => (options.client ?? client).post<AcceptInvitationResponses, AcceptInvitationErrors, ThrowOnError>({
+    responseValidator: async (data) => await zAcceptInvitationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/invitations/{invitationId}/accept',
+    ...options
+});
+
+/**
+ * Decline Invitation
+ */
+export const declineInvitation = <ThrowOnError extends boolean = true>(options: Options<DeclineInvitationData, ThrowOnError>): RequestResult<DeclineInvitationResponses, DeclineInvitationErrors, ThrowOnError> => (options.client ?? client).post<DeclineInvitationResponses, DeclineInvitationErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeclineInvitationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/invitations/{invitationId}/decline',
+    ...options
+});
+
+/**
+ * Get Menu
+ */
+export const getMenu = <ThrowOnError extends boolean = true>(options: Options<GetMenuData, ThrowOnError>): RequestResult<GetMenuResponses, GetMenuErrors, ThrowOnError> => (options.client ?? client).get<GetMenuResponses, GetMenuErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetMenuResponse.parseAsync(data),
+    url: '/restaurants/{restaurantId}/menu',
+    ...options
+});
+
+/**
+ * Get Editable Menu
+ *
+ * Unlike the public menu, this includes empty categories and needs no verification.
+ */
+export const getEditableMenu = <ThrowOnError extends boolean = true>(options: Options<GetEditableMenuData, ThrowOnError>): RequestResult<GetEditableMenuResponses, GetEditableMenuErrors, ThrowOnError> => (options.client ?? client).get<GetEditableMenuResponses, GetEditableMenuErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetEditableMenuResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/menu/editor',
+    ...options
+});
+
+/**
+ * Create Menu Category
+ */
+export const createMenuCategory = <ThrowOnError extends boolean = true>(options: Options<CreateMenuCategoryData, ThrowOnError>): RequestResult<CreateMenuCategoryResponses, CreateMenuCategoryErrors, ThrowOnError> => (options.client ?? client).post<CreateMenuCategoryResponses, CreateMenuCategoryErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateMenuCategoryResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/menu/categories',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Reorder Menu Categories
+ */
+export const reorderMenuCategories = <ThrowOnError extends boolean = true>(options: Options<ReorderMenuCategoriesData, ThrowOnError>): RequestResult<ReorderMenuCategoriesResponses, ReorderMenuCategoriesErrors, ThrowOnError> => (options.client ?? client).put<ReorderMenuCategoriesResponses, ReorderMenuCategoriesErrors, ThrowOnError>({
+    responseValidator: async (data) => await zReorderMenuCategoriesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/menu/category-order',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Menu Category
+ *
+ * Deletes the category's items too.
+ */
+export const deleteMenuCategory = <ThrowOnError extends boolean = true>(options: Options<DeleteMenuCategoryData, ThrowOnError>): RequestResult<DeleteMenuCategoryResponses, DeleteMenuCategoryErrors, ThrowOnError> => (options.client ?? client).delete<DeleteMenuCategoryResponses, DeleteMenuCategoryErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteMenuCategoryResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/menu/categories/{categoryId}',
+    ...options
+});
+
+/**
+ * Rename Menu Category
+ */
+export const renameMenuCategory = <ThrowOnError extends boolean = true>(options: Options<RenameMenuCategoryData, ThrowOnError>): RequestResult<RenameMenuCategoryResponses, RenameMenuCategoryErrors, ThrowOnError> => (options.client ?? client).patch<RenameMenuCategoryResponses, RenameMenuCategoryErrors, ThrowOnError>({
+    responseValidator: async (data) => await zRenameMenuCategoryResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/menu/categories/{categoryId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Reorder Menu Items
+ */
+export const reorderMenuItems = <ThrowOnError extends boolean = true>(options: Options<ReorderMenuItemsData, ThrowOnError>): RequestResult<ReorderMenuItemsResponses, ReorderMenuItemsErrors, ThrowOnError> => (options.client ?? client).put<ReorderMenuItemsResponses, ReorderMenuItemsErrors, ThrowOnError>({
+    responseValidator: async (data) => await zReorderMenuItemsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/menu/categories/{categoryId}/item-order',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Create Menu Item
+ */
+export const createMenuItem = <ThrowOnError extends boolean = true>(options: Options<CreateMenuItemData, ThrowOnError>): RequestResult<CreateMenuItemResponses, CreateMenuItemErrors, ThrowOnError> => (options.client ?? client).post<CreateMenuItemResponses, CreateMenuItemErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateMenuItemResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/menu/items',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Delete Menu Item
+ */
+export const deleteMenuItem = <ThrowOnError extends boolean = true>(options: Options<DeleteMenuItemData, ThrowOnError>): RequestResult<DeleteMenuItemResponses, DeleteMenuItemErrors, ThrowOnError> => (options.client ?? client).delete<DeleteMenuItemResponses, DeleteMenuItemErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteMenuItemResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/menu/items/{itemId}',
+    ...options
+});
+
+/**
+ * Update Menu Item
+ */
+export const updateMenuItem = <ThrowOnError extends boolean = true>(options: Options<UpdateMenuItemData, ThrowOnError>): RequestResult<UpdateMenuItemResponses, UpdateMenuItemErrors, ThrowOnError> => (options.client ?? client).patch<UpdateMenuItemResponses, UpdateMenuItemErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateMenuItemResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/menu/items/{itemId}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Upload Photo
+ *
+ * The photo expires unless a menu item references its id.
+ */
+export const uploadPhoto = <ThrowOnError extends boolean = true>(options: Options<UploadPhotoData, ThrowOnError>): RequestResult<UploadPhotoResponses, UploadPhotoErrors, ThrowOnError> => (options.client ?? client).post<UploadPhotoResponses, UploadPhotoErrors, ThrowOnError>({
+    ...formDataBodySerializer,
+    responseType: 'json',
+    responseValidator: async (data) => await zUploadPhotoResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/photos',
+    ...options,
+    headers: {
+        'Content-Type': null,
+        ...options.headers
+    }
 });
 
 /**

@@ -357,6 +357,16 @@ export type AuditEntryRead = {
 };
 
 /**
+ * Body_uploadPhoto
+ */
+export type BodyUploadPhoto = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
  * Component
  */
 export type Component = 'postgresql' | 'redis' | 'relay' | 'sweep';
@@ -401,6 +411,44 @@ export type CounterPaymentList = {
      * Orderids
      */
     orderIds: Array<string>;
+};
+
+/**
+ * DatedSchedule
+ *
+ * Replaces the weekly hours from `startDate` to `endDate`, both included.
+ */
+export type DatedSchedule = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Startdate
+     */
+    startDate: string;
+    /**
+     * Enddate
+     */
+    endDate: string;
+    /**
+     * Hours
+     */
+    hours: Array<OpeningInterval>;
+};
+
+/**
+ * DeliveryEta
+ */
+export type DeliveryEta = {
+    /**
+     * Minminutes
+     */
+    minMinutes: number;
+    /**
+     * Maxminutes
+     */
+    maxMinutes: number;
 };
 
 /**
@@ -477,7 +525,7 @@ export type ErrorBody = {
  *
  * Every code that the API returns, with its HTTP status. The app translates the code.
  */
-export type ErrorCode = 'unauthenticated' | 'forbidden' | 'not_found' | 'method_not_allowed' | 'request_too_large' | 'invalid_input' | 'app_version_unsupported' | 'rate_limited' | 'internal_error' | 'service_unavailable' | 'account_banned' | 'invalid_phone' | 'code_incorrect' | 'code_expired' | 'code_attempts_exhausted' | 'name_required' | 'sms_unavailable' | 'address_limit_reached' | 'restaurant_closed' | 'basket_changed' | 'idempotency_key_reused' | 'too_many_active_orders' | 'pickup_unavailable' | 'outside_delivery_area' | 'below_minimum_order' | 'cash_change_too_low' | 'order_state_conflict' | 'reason_required' | 'cash_not_confirmed' | 'self_delivery_disabled' | 'courier_already_verified' | 'courier_not_verified' | 'courier_suspended' | 'courier_offline' | 'offer_closed' | 'zone_has_restaurants' | 'payment_exceeds_balance' | 'payment_key_reused' | 'counter_payment_unavailable' | 'deletion_active_order' | 'deletion_cash_balance' | 'deletion_restaurant_active_order' | 'deletion_restaurant_cash_balance' | 'deletion_last_admin' | 'application_not_pending' | 'suspension_conflict' | 'restaurant_has_no_owner' | 'ban_active_order' | 'ban_admin';
+export type ErrorCode = 'unauthenticated' | 'forbidden' | 'not_found' | 'method_not_allowed' | 'request_too_large' | 'invalid_input' | 'app_version_unsupported' | 'rate_limited' | 'internal_error' | 'service_unavailable' | 'account_banned' | 'invalid_phone' | 'code_incorrect' | 'code_expired' | 'code_attempts_exhausted' | 'name_required' | 'sms_unavailable' | 'address_limit_reached' | 'restaurant_closed' | 'restaurant_not_ready' | 'restaurant_already_verified' | 'schedules_overlap' | 'already_restaurant_member' | 'team_full' | 'last_owner' | 'member_on_delivery' | 'menu_full' | 'menu_changed' | 'photo_too_large' | 'photo_invalid' | 'photo_expired' | 'basket_changed' | 'idempotency_key_reused' | 'too_many_active_orders' | 'pickup_unavailable' | 'outside_delivery_area' | 'below_minimum_order' | 'cash_change_too_low' | 'order_state_conflict' | 'reason_required' | 'cash_not_confirmed' | 'self_delivery_disabled' | 'courier_already_verified' | 'courier_not_verified' | 'courier_suspended' | 'courier_offline' | 'offer_closed' | 'zone_has_restaurants' | 'payment_exceeds_balance' | 'payment_key_reused' | 'counter_payment_unavailable' | 'deletion_active_order' | 'deletion_cash_balance' | 'deletion_restaurant_active_order' | 'deletion_restaurant_cash_balance' | 'deletion_last_admin' | 'application_not_pending' | 'suspension_conflict' | 'restaurant_has_no_owner' | 'ban_active_order' | 'ban_admin';
 
 /**
  * HealthRead
@@ -491,6 +539,17 @@ export type HealthRead = {
      * Lastsweepat
      */
     lastSweepAt: string | null;
+};
+
+/**
+ * InvitationCreate
+ */
+export type InvitationCreate = {
+    /**
+     * Phone
+     */
+    phone: string;
+    role?: MemberRole;
 };
 
 /**
@@ -551,6 +610,118 @@ export type JobRead = {
 export type Language = 'fr' | 'ar' | 'en';
 
 /**
+ * ManagedRestaurant
+ */
+export type ManagedRestaurant = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Addresstext
+     */
+    addressText: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Thumbnailurl
+     */
+    thumbnailUrl: string | null;
+    zone: ZoneTerms | null;
+    memberRole: MemberRole;
+    verification: Verification;
+    /**
+     * Appliedat
+     */
+    appliedAt: string;
+    /**
+     * Rejectionreason
+     */
+    rejectionReason: string | null;
+    /**
+     * Issuspended
+     */
+    isSuspended: boolean;
+    /**
+     * Suspensionreason
+     */
+    suspensionReason: string | null;
+    /**
+     * Missingsteps
+     */
+    missingSteps: Array<OpeningStep>;
+    /**
+     * Isopen
+     */
+    isOpen: boolean;
+    /**
+     * Isautoclosed
+     */
+    isAutoClosed: boolean;
+    /**
+     * Pauseduntil
+     */
+    pausedUntil: string | null;
+    openState: OpenState;
+    /**
+     * Hours
+     */
+    hours: Array<OpeningInterval>;
+    /**
+     * Datedschedules
+     */
+    datedSchedules: Array<DatedSchedule>;
+    /**
+     * Pickupenabled
+     */
+    pickupEnabled: boolean;
+    /**
+     * Selfdeliveryenabled
+     */
+    selfDeliveryEnabled: boolean;
+    /**
+     * Minordermad
+     */
+    minOrderMad: number;
+    /**
+     * Avgprepmin
+     */
+    avgPrepMin: number;
+};
+
+/**
+ * MatchedDish
+ */
+export type MatchedDish = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Pricemad
+     */
+    priceMad: number;
+};
+
+/**
  * MemberContact
  */
 export type MemberContact = {
@@ -575,6 +746,182 @@ export type MemberContact = {
 export type MemberRole = 'owner' | 'staff';
 
 /**
+ * Menu
+ */
+export type Menu = {
+    /**
+     * Categories
+     */
+    categories: Array<MenuCategoryRead>;
+};
+
+/**
+ * MenuCategoryRead
+ */
+export type MenuCategoryRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Items
+     */
+    items: Array<MenuItemRead>;
+};
+
+/**
+ * MenuCategoryWrite
+ */
+export type MenuCategoryWrite = {
+    /**
+     * Name
+     */
+    name: string;
+};
+
+/**
+ * MenuItemCreate
+ */
+export type MenuItemCreate = {
+    /**
+     * Categoryid
+     */
+    categoryId: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Pricemad
+     */
+    priceMad: number;
+    /**
+     * Description
+     */
+    description?: string;
+    /**
+     * Available
+     */
+    available?: boolean;
+    /**
+     * Options
+     */
+    options?: Array<MenuOption>;
+    /**
+     * Photoid
+     */
+    photoId?: string | null;
+};
+
+/**
+ * MenuItemRead
+ */
+export type MenuItemRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Categoryid
+     */
+    categoryId: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Description
+     */
+    description: string;
+    /**
+     * Pricemad
+     */
+    priceMad: number;
+    /**
+     * Available
+     */
+    available: boolean;
+    /**
+     * Options
+     */
+    options: Array<MenuOption>;
+    /**
+     * Thumbnailurl
+     */
+    thumbnailUrl: string | null;
+    /**
+     * Photourl
+     */
+    photoUrl: string | null;
+};
+
+/**
+ * MenuItemUpdate
+ *
+ * An absent field keeps its value. A null `photoId` removes the photo.
+ */
+export type MenuItemUpdate = {
+    /**
+     * Categoryid
+     */
+    categoryId?: string;
+    /**
+     * Name
+     */
+    name?: string;
+    /**
+     * Pricemad
+     */
+    priceMad?: number;
+    /**
+     * Description
+     */
+    description?: string;
+    /**
+     * Available
+     */
+    available?: boolean;
+    /**
+     * Options
+     */
+    options?: Array<MenuOption>;
+    /**
+     * Photoid
+     */
+    photoId?: string | null;
+};
+
+/**
+ * MenuOption
+ */
+export type MenuOption = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Pricemad
+     */
+    priceMad: number;
+};
+
+/**
+ * MenuSortOrder
+ *
+ * Every id of the list, once each, in the new order.
+ */
+export type MenuSortOrder = {
+    /**
+     * Ids
+     */
+    ids: Array<string>;
+};
+
+/**
  * ModeTakings
  */
 export type ModeTakings = {
@@ -588,6 +935,69 @@ export type ModeTakings = {
      */
     takingsMad: number;
 };
+
+/**
+ * MyRestaurant
+ */
+export type MyRestaurant = {
+    restaurant: ManagedRestaurant | null;
+    /**
+     * Invitations
+     */
+    invitations: Array<ReceivedInvitation>;
+};
+
+/**
+ * OpenState
+ *
+ * `closesAt` and `opensAt` are null if they do not apply or are more than a week away.
+ */
+export type OpenState = {
+    status: OpenStatus;
+    /**
+     * Closesat
+     */
+    closesAt: string | null;
+    /**
+     * Opensat
+     */
+    opensAt: string | null;
+};
+
+/**
+ * OpenStatus
+ */
+export type OpenStatus = 'open' | 'paused' | 'outside_hours' | 'closed';
+
+/**
+ * OpeningInterval
+ *
+ * Day 0 is Monday. If `close` is at or before `open`, the interval ends on the next day.
+ */
+export type OpeningInterval = {
+    /**
+     * Day
+     */
+    day: number;
+    /**
+     * Open
+     */
+    open: string;
+    /**
+     * Close
+     */
+    close: string;
+};
+
+/**
+ * OpeningStep
+ */
+export type OpeningStep = 'verification' | 'menu' | 'hours';
+
+/**
+ * OrderMode
+ */
+export type OrderMode = 'delivery' | 'pickup';
 
 /**
  * PaymentCreate
@@ -675,9 +1085,283 @@ export type PinUpdate = {
 };
 
 /**
+ * ReceivedInvitation
+ */
+export type ReceivedInvitation = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Restaurantname
+     */
+    restaurantName: string;
+    /**
+     * Restaurantaddresstext
+     */
+    restaurantAddressText: string;
+    role: MemberRole;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * RestaurantApplicationWrite
+ */
+export type RestaurantApplicationWrite = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Addresstext
+     */
+    addressText: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Minordermad
+     */
+    minOrderMad?: number;
+    /**
+     * Avgprepmin
+     */
+    avgPrepMin?: number;
+};
+
+/**
+ * RestaurantDetails
+ *
+ * `distanceKm`, `deliveryAvailable` and `deliveryEta` are null without `lat` and `lng`.
+ */
+export type RestaurantDetails = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Categorynames
+     */
+    categoryNames: Array<string>;
+    /**
+     * Thumbnailurl
+     */
+    thumbnailUrl: string | null;
+    /**
+     * Coverurl
+     */
+    coverUrl: string | null;
+    /**
+     * Deliveryfeemad
+     */
+    deliveryFeeMad: number;
+    /**
+     * Pickupenabled
+     */
+    pickupEnabled: boolean;
+    /**
+     * Minordermad
+     */
+    minOrderMad: number;
+    /**
+     * Avgprepmin
+     */
+    avgPrepMin: number;
+    deliveryEta: DeliveryEta | null;
+    /**
+     * Addresstext
+     */
+    addressText: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Photourl
+     */
+    photoUrl: string | null;
+    openState: OpenState;
+    /**
+     * Hours
+     */
+    hours: Array<OpeningInterval>;
+    /**
+     * Datedschedules
+     */
+    datedSchedules: Array<DatedSchedule>;
+    /**
+     * Distancekm
+     */
+    distanceKm: number | null;
+    /**
+     * Deliveryavailable
+     */
+    deliveryAvailable: boolean | null;
+};
+
+/**
+ * RestaurantPage
+ */
+export type RestaurantPage = {
+    /**
+     * Items
+     */
+    items: Array<RestaurantSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * RestaurantPause
+ */
+export type RestaurantPause = {
+    /**
+     * Minutes
+     */
+    minutes: 15 | 30 | 60;
+};
+
+/**
+ * RestaurantSettingsUpdate
+ *
+ * An absent field keeps its value. A list replaces the stored one.
+ */
+export type RestaurantSettingsUpdate = {
+    /**
+     * Isopen
+     */
+    isOpen?: boolean;
+    /**
+     * Pickupenabled
+     */
+    pickupEnabled?: boolean;
+    /**
+     * Selfdeliveryenabled
+     */
+    selfDeliveryEnabled?: boolean;
+    /**
+     * Minordermad
+     */
+    minOrderMad?: number;
+    /**
+     * Avgprepmin
+     */
+    avgPrepMin?: number;
+    /**
+     * Phone
+     */
+    phone?: string;
+    /**
+     * Hours
+     */
+    hours?: Array<OpeningInterval>;
+    /**
+     * Datedschedules
+     */
+    datedSchedules?: Array<DatedSchedule>;
+};
+
+/**
+ * RestaurantSummary
+ */
+export type RestaurantSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Categorynames
+     */
+    categoryNames: Array<string>;
+    /**
+     * Thumbnailurl
+     */
+    thumbnailUrl: string | null;
+    /**
+     * Coverurl
+     */
+    coverUrl: string | null;
+    /**
+     * Deliveryfeemad
+     */
+    deliveryFeeMad: number;
+    /**
+     * Pickupenabled
+     */
+    pickupEnabled: boolean;
+    /**
+     * Minordermad
+     */
+    minOrderMad: number;
+    /**
+     * Avgprepmin
+     */
+    avgPrepMin: number;
+    deliveryEta: DeliveryEta | null;
+    /**
+     * Distancekm
+     */
+    distanceKm: number;
+    /**
+     * Isnearby
+     */
+    isNearby: boolean;
+    /**
+     * Deliveryavailable
+     */
+    deliveryAvailable: boolean;
+    matchedDish: MatchedDish | null;
+};
+
+/**
  * Role
  */
 export type Role = 'customer' | 'restaurant' | 'courier' | 'admin';
+
+/**
+ * SentInvitation
+ */
+export type SentInvitation = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    role: MemberRole;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
 
 /**
  * SignInCodeCreate
@@ -850,6 +1534,64 @@ export type TakingsRead = {
 };
 
 /**
+ * Team
+ */
+export type Team = {
+    /**
+     * Members
+     */
+    members: Array<TeamMember>;
+    /**
+     * Invitations
+     */
+    invitations: Array<SentInvitation>;
+};
+
+/**
+ * TeamMember
+ */
+export type TeamMember = {
+    /**
+     * Userid
+     */
+    userId: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    role: MemberRole;
+};
+
+/**
+ * TeamMemberUpdate
+ */
+export type TeamMemberUpdate = {
+    role: MemberRole;
+};
+
+/**
+ * UploadedPhoto
+ */
+export type UploadedPhoto = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Thumbnailurl
+     */
+    thumbnailUrl: string;
+    /**
+     * Photourl
+     */
+    photoUrl: string;
+};
+
+/**
  * UserRead
  */
 export type UserRead = {
@@ -903,6 +1645,13 @@ export type ZoneAssignment = {
 };
 
 /**
+ * ZoneSuggestion
+ */
+export type ZoneSuggestion = {
+    zone: ZoneTerms | null;
+};
+
+/**
  * ZoneSummary
  */
 export type ZoneSummary = {
@@ -930,6 +1679,28 @@ export type ZoneSummary = {
      * Deliveryfeemad
      */
     deliveryFeeMad: number;
+};
+
+/**
+ * ZoneTerms
+ */
+export type ZoneTerms = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Deliveryfeemad
+     */
+    deliveryFeeMad: number;
+    /**
+     * Radiuskm
+     */
+    radiusKm: number;
 };
 
 /**
@@ -1689,6 +2460,976 @@ export type CheckConnectivityResponses = {
 };
 
 export type CheckConnectivityResponse = CheckConnectivityResponses[keyof CheckConnectivityResponses];
+
+export type GetZoneSuggestionData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+    };
+    url: '/zones/suggestion';
+};
+
+export type GetZoneSuggestionErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetZoneSuggestionError = GetZoneSuggestionErrors[keyof GetZoneSuggestionErrors];
+
+export type GetZoneSuggestionResponses = {
+    /**
+     * Successful Response
+     */
+    200: ZoneSuggestion;
+};
+
+export type GetZoneSuggestionResponse = GetZoneSuggestionResponses[keyof GetZoneSuggestionResponses];
+
+export type ListRestaurantsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+        /**
+         * Query
+         */
+        query?: string;
+        mode?: OrderMode;
+        /**
+         * Restaurantids
+         */
+        restaurantIds?: Array<string> | null;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/restaurants';
+};
+
+export type ListRestaurantsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListRestaurantsError = ListRestaurantsErrors[keyof ListRestaurantsErrors];
+
+export type ListRestaurantsResponses = {
+    /**
+     * Successful Response
+     */
+    200: RestaurantPage;
+};
+
+export type ListRestaurantsResponse = ListRestaurantsResponses[keyof ListRestaurantsResponses];
+
+export type SubmitRestaurantApplicationData = {
+    body: RestaurantApplicationWrite;
+    path?: never;
+    query?: never;
+    url: '/restaurants';
+};
+
+export type SubmitRestaurantApplicationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SubmitRestaurantApplicationError = SubmitRestaurantApplicationErrors[keyof SubmitRestaurantApplicationErrors];
+
+export type SubmitRestaurantApplicationResponses = {
+    /**
+     * Successful Response
+     */
+    201: ManagedRestaurant;
+};
+
+export type SubmitRestaurantApplicationResponse = SubmitRestaurantApplicationResponses[keyof SubmitRestaurantApplicationResponses];
+
+export type GetRestaurantData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        /**
+         * Lat
+         */
+        lat?: number | null;
+        /**
+         * Lng
+         */
+        lng?: number | null;
+    };
+    url: '/restaurants/{restaurantId}';
+};
+
+export type GetRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetRestaurantError = GetRestaurantErrors[keyof GetRestaurantErrors];
+
+export type GetRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    200: RestaurantDetails;
+};
+
+export type GetRestaurantResponse = GetRestaurantResponses[keyof GetRestaurantResponses];
+
+export type GetMyRestaurantData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/users/me/restaurant';
+};
+
+export type GetMyRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetMyRestaurantError = GetMyRestaurantErrors[keyof GetMyRestaurantErrors];
+
+export type GetMyRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    200: MyRestaurant;
+};
+
+export type GetMyRestaurantResponse = GetMyRestaurantResponses[keyof GetMyRestaurantResponses];
+
+export type ResubmitRestaurantApplicationData = {
+    body: RestaurantApplicationWrite;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/application';
+};
+
+export type ResubmitRestaurantApplicationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ResubmitRestaurantApplicationError = ResubmitRestaurantApplicationErrors[keyof ResubmitRestaurantApplicationErrors];
+
+export type ResubmitRestaurantApplicationResponses = {
+    /**
+     * Successful Response
+     */
+    200: ManagedRestaurant;
+};
+
+export type ResubmitRestaurantApplicationResponse = ResubmitRestaurantApplicationResponses[keyof ResubmitRestaurantApplicationResponses];
+
+export type UpdateRestaurantSettingsData = {
+    body: RestaurantSettingsUpdate;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/settings';
+};
+
+export type UpdateRestaurantSettingsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateRestaurantSettingsError = UpdateRestaurantSettingsErrors[keyof UpdateRestaurantSettingsErrors];
+
+export type UpdateRestaurantSettingsResponses = {
+    /**
+     * Successful Response
+     */
+    200: ManagedRestaurant;
+};
+
+export type UpdateRestaurantSettingsResponse = UpdateRestaurantSettingsResponses[keyof UpdateRestaurantSettingsResponses];
+
+export type ResumeRestaurantData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/pause';
+};
+
+export type ResumeRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ResumeRestaurantError = ResumeRestaurantErrors[keyof ResumeRestaurantErrors];
+
+export type ResumeRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    200: ManagedRestaurant;
+};
+
+export type ResumeRestaurantResponse = ResumeRestaurantResponses[keyof ResumeRestaurantResponses];
+
+export type PauseRestaurantData = {
+    body: RestaurantPause;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/pause';
+};
+
+export type PauseRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type PauseRestaurantError = PauseRestaurantErrors[keyof PauseRestaurantErrors];
+
+export type PauseRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    200: ManagedRestaurant;
+};
+
+export type PauseRestaurantResponse = PauseRestaurantResponses[keyof PauseRestaurantResponses];
+
+export type GetTeamData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/team';
+};
+
+export type GetTeamErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetTeamError = GetTeamErrors[keyof GetTeamErrors];
+
+export type GetTeamResponses = {
+    /**
+     * Successful Response
+     */
+    200: Team;
+};
+
+export type GetTeamResponse = GetTeamResponses[keyof GetTeamResponses];
+
+export type InviteTeamMemberData = {
+    body: InvitationCreate;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/invitations';
+};
+
+export type InviteTeamMemberErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type InviteTeamMemberError = InviteTeamMemberErrors[keyof InviteTeamMemberErrors];
+
+export type InviteTeamMemberResponses = {
+    /**
+     * Successful Response
+     */
+    201: Team;
+};
+
+export type InviteTeamMemberResponse = InviteTeamMemberResponses[keyof InviteTeamMemberResponses];
+
+export type CancelInvitationData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Invitationid
+         */
+        invitationId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/invitations/{invitationId}';
+};
+
+export type CancelInvitationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type CancelInvitationError = CancelInvitationErrors[keyof CancelInvitationErrors];
+
+export type CancelInvitationResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type CancelInvitationResponse = CancelInvitationResponses[keyof CancelInvitationResponses];
+
+export type RemoveTeamMemberData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/members/{userId}';
+};
+
+export type RemoveTeamMemberErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RemoveTeamMemberError = RemoveTeamMemberErrors[keyof RemoveTeamMemberErrors];
+
+export type RemoveTeamMemberResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RemoveTeamMemberResponse = RemoveTeamMemberResponses[keyof RemoveTeamMemberResponses];
+
+export type UpdateTeamMemberData = {
+    body: TeamMemberUpdate;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/members/{userId}';
+};
+
+export type UpdateTeamMemberErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateTeamMemberError = UpdateTeamMemberErrors[keyof UpdateTeamMemberErrors];
+
+export type UpdateTeamMemberResponses = {
+    /**
+     * Successful Response
+     */
+    200: Team;
+};
+
+export type UpdateTeamMemberResponse = UpdateTeamMemberResponses[keyof UpdateTeamMemberResponses];
+
+export type AcceptInvitationData = {
+    body?: never;
+    path: {
+        /**
+         * Invitationid
+         */
+        invitationId: string;
+    };
+    query?: never;
+    url: '/invitations/{invitationId}/accept';
+};
+
+export type AcceptInvitationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type AcceptInvitationError = AcceptInvitationErrors[keyof AcceptInvitationErrors];
+
+export type AcceptInvitationResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type AcceptInvitationResponse = AcceptInvitationResponses[keyof AcceptInvitationResponses];
+
+export type DeclineInvitationData = {
+    body?: never;
+    path: {
+        /**
+         * Invitationid
+         */
+        invitationId: string;
+    };
+    query?: never;
+    url: '/invitations/{invitationId}/decline';
+};
+
+export type DeclineInvitationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type DeclineInvitationError = DeclineInvitationErrors[keyof DeclineInvitationErrors];
+
+export type DeclineInvitationResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeclineInvitationResponse = DeclineInvitationResponses[keyof DeclineInvitationResponses];
+
+export type GetMenuData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu';
+};
+
+export type GetMenuErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetMenuError = GetMenuErrors[keyof GetMenuErrors];
+
+export type GetMenuResponses = {
+    /**
+     * Successful Response
+     */
+    200: Menu;
+};
+
+export type GetMenuResponse = GetMenuResponses[keyof GetMenuResponses];
+
+export type GetEditableMenuData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu/editor';
+};
+
+export type GetEditableMenuErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetEditableMenuError = GetEditableMenuErrors[keyof GetEditableMenuErrors];
+
+export type GetEditableMenuResponses = {
+    /**
+     * Successful Response
+     */
+    200: Menu;
+};
+
+export type GetEditableMenuResponse = GetEditableMenuResponses[keyof GetEditableMenuResponses];
+
+export type CreateMenuCategoryData = {
+    body: MenuCategoryWrite;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu/categories';
+};
+
+export type CreateMenuCategoryErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type CreateMenuCategoryError = CreateMenuCategoryErrors[keyof CreateMenuCategoryErrors];
+
+export type CreateMenuCategoryResponses = {
+    /**
+     * Successful Response
+     */
+    201: MenuCategoryRead;
+};
+
+export type CreateMenuCategoryResponse = CreateMenuCategoryResponses[keyof CreateMenuCategoryResponses];
+
+export type ReorderMenuCategoriesData = {
+    body: MenuSortOrder;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu/category-order';
+};
+
+export type ReorderMenuCategoriesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ReorderMenuCategoriesError = ReorderMenuCategoriesErrors[keyof ReorderMenuCategoriesErrors];
+
+export type ReorderMenuCategoriesResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ReorderMenuCategoriesResponse = ReorderMenuCategoriesResponses[keyof ReorderMenuCategoriesResponses];
+
+export type DeleteMenuCategoryData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Categoryid
+         */
+        categoryId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu/categories/{categoryId}';
+};
+
+export type DeleteMenuCategoryErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type DeleteMenuCategoryError = DeleteMenuCategoryErrors[keyof DeleteMenuCategoryErrors];
+
+export type DeleteMenuCategoryResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteMenuCategoryResponse = DeleteMenuCategoryResponses[keyof DeleteMenuCategoryResponses];
+
+export type RenameMenuCategoryData = {
+    body: MenuCategoryWrite;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Categoryid
+         */
+        categoryId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu/categories/{categoryId}';
+};
+
+export type RenameMenuCategoryErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RenameMenuCategoryError = RenameMenuCategoryErrors[keyof RenameMenuCategoryErrors];
+
+export type RenameMenuCategoryResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RenameMenuCategoryResponse = RenameMenuCategoryResponses[keyof RenameMenuCategoryResponses];
+
+export type ReorderMenuItemsData = {
+    body: MenuSortOrder;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Categoryid
+         */
+        categoryId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu/categories/{categoryId}/item-order';
+};
+
+export type ReorderMenuItemsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ReorderMenuItemsError = ReorderMenuItemsErrors[keyof ReorderMenuItemsErrors];
+
+export type ReorderMenuItemsResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ReorderMenuItemsResponse = ReorderMenuItemsResponses[keyof ReorderMenuItemsResponses];
+
+export type CreateMenuItemData = {
+    body: MenuItemCreate;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu/items';
+};
+
+export type CreateMenuItemErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type CreateMenuItemError = CreateMenuItemErrors[keyof CreateMenuItemErrors];
+
+export type CreateMenuItemResponses = {
+    /**
+     * Successful Response
+     */
+    201: MenuItemRead;
+};
+
+export type CreateMenuItemResponse = CreateMenuItemResponses[keyof CreateMenuItemResponses];
+
+export type DeleteMenuItemData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Itemid
+         */
+        itemId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu/items/{itemId}';
+};
+
+export type DeleteMenuItemErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type DeleteMenuItemError = DeleteMenuItemErrors[keyof DeleteMenuItemErrors];
+
+export type DeleteMenuItemResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteMenuItemResponse = DeleteMenuItemResponses[keyof DeleteMenuItemResponses];
+
+export type UpdateMenuItemData = {
+    body: MenuItemUpdate;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+        /**
+         * Itemid
+         */
+        itemId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu/items/{itemId}';
+};
+
+export type UpdateMenuItemErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateMenuItemError = UpdateMenuItemErrors[keyof UpdateMenuItemErrors];
+
+export type UpdateMenuItemResponses = {
+    /**
+     * Successful Response
+     */
+    200: MenuItemRead;
+};
+
+export type UpdateMenuItemResponse = UpdateMenuItemResponses[keyof UpdateMenuItemResponses];
+
+export type UploadPhotoData = {
+    body: BodyUploadPhoto;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/photos';
+};
+
+export type UploadPhotoErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UploadPhotoError = UploadPhotoErrors[keyof UploadPhotoErrors];
+
+export type UploadPhotoResponses = {
+    /**
+     * Successful Response
+     */
+    201: UploadedPhoto;
+};
+
+export type UploadPhotoResponse = UploadPhotoResponses[keyof UploadPhotoResponses];
 
 export type GetEarningsData = {
     body?: never;

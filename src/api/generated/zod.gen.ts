@@ -135,6 +135,13 @@ export const zAuditEntryPage = z.object({
 });
 
 /**
+ * Body_uploadPhoto
+ */
+export const zBodyUploadPhoto = z.object({
+    file: z.string()
+});
+
+/**
  * Component
  */
 export const zComponent = z.enum([
@@ -166,6 +173,14 @@ export const zCounterPaymentCreate = z.object({
  */
 export const zCounterPaymentList = z.object({
     orderIds: z.array(z.uuid())
+});
+
+/**
+ * DeliveryEta
+ */
+export const zDeliveryEta = z.object({
+    minMinutes: z.int(),
+    maxMinutes: z.int()
 });
 
 /**
@@ -209,6 +224,18 @@ export const zErrorCode = z.enum([
     'sms_unavailable',
     'address_limit_reached',
     'restaurant_closed',
+    'restaurant_not_ready',
+    'restaurant_already_verified',
+    'schedules_overlap',
+    'already_restaurant_member',
+    'team_full',
+    'last_owner',
+    'member_on_delivery',
+    'menu_full',
+    'menu_changed',
+    'photo_too_large',
+    'photo_invalid',
+    'photo_expired',
     'basket_changed',
     'idempotency_key_reused',
     'too_many_active_orders',
@@ -290,9 +317,26 @@ export const zLanguage = z.enum([
 ]);
 
 /**
+ * MatchedDish
+ */
+export const zMatchedDish = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    priceMad: z.number().gte(0)
+});
+
+/**
  * MemberRole
  */
 export const zMemberRole = z.enum(['owner', 'staff']);
+
+/**
+ * InvitationCreate
+ */
+export const zInvitationCreate = z.object({
+    phone: z.string().max(40),
+    role: zMemberRole.optional().default('staff')
+});
 
 /**
  * MemberContact
@@ -303,6 +347,147 @@ export const zMemberContact = z.object({
     phone: z.string(),
     role: zMemberRole
 });
+
+/**
+ * MenuCategoryWrite
+ */
+export const zMenuCategoryWrite = z.object({
+    name: z.string().min(1).max(80)
+});
+
+/**
+ * MenuOption
+ */
+export const zMenuOption = z.object({
+    name: z.string().min(1).max(80),
+    priceMad: z.number().gte(0)
+});
+
+/**
+ * MenuItemCreate
+ */
+export const zMenuItemCreate = z.object({
+    categoryId: z.uuid(),
+    name: z.string().min(1).max(80),
+    priceMad: z.number().gte(0),
+    description: z.string().max(200).optional().default(''),
+    available: z.boolean().optional().default(true),
+    options: z.array(zMenuOption).max(20).optional(),
+    photoId: z.uuid().nullish()
+});
+
+/**
+ * MenuItemRead
+ */
+export const zMenuItemRead = z.object({
+    id: z.uuid(),
+    categoryId: z.uuid(),
+    name: z.string(),
+    description: z.string(),
+    priceMad: z.number().gte(0),
+    available: z.boolean(),
+    options: z.array(zMenuOption),
+    thumbnailUrl: z.string().nullable(),
+    photoUrl: z.string().nullable()
+});
+
+/**
+ * MenuCategoryRead
+ */
+export const zMenuCategoryRead = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    items: z.array(zMenuItemRead)
+});
+
+/**
+ * Menu
+ */
+export const zMenu = z.object({
+    categories: z.array(zMenuCategoryRead)
+});
+
+/**
+ * MenuItemUpdate
+ *
+ * An absent field keeps its value. A null `photoId` removes the photo.
+ */
+export const zMenuItemUpdate = z.object({
+    categoryId: z.uuid().optional(),
+    name: z.string().min(1).max(80).optional(),
+    priceMad: z.number().gte(0).optional(),
+    description: z.string().max(200).optional(),
+    available: z.boolean().optional(),
+    options: z.array(zMenuOption).max(20).optional(),
+    photoId: z.uuid().nullish()
+});
+
+/**
+ * MenuSortOrder
+ *
+ * Every id of the list, once each, in the new order.
+ */
+export const zMenuSortOrder = z.object({
+    ids: z.array(z.uuid()).max(500)
+});
+
+/**
+ * OpenStatus
+ */
+export const zOpenStatus = z.enum([
+    'open',
+    'paused',
+    'outside_hours',
+    'closed'
+]);
+
+/**
+ * OpenState
+ *
+ * `closesAt` and `opensAt` are null if they do not apply or are more than a week away.
+ */
+export const zOpenState = z.object({
+    status: zOpenStatus,
+    closesAt: z.iso.datetime({ offset: true }).nullable(),
+    opensAt: z.iso.datetime({ offset: true }).nullable()
+});
+
+/**
+ * OpeningInterval
+ *
+ * Day 0 is Monday. If `close` is at or before `open`, the interval ends on the next day.
+ */
+export const zOpeningInterval = z.object({
+    day: z.int().gte(0).lte(6),
+    open: z.string().regex(/^([01][0-9]|2[0-3]):[0-5][0-9]$/),
+    close: z.string().regex(/^([01][0-9]|2[0-3]):[0-5][0-9]$/)
+});
+
+/**
+ * DatedSchedule
+ *
+ * Replaces the weekly hours from `startDate` to `endDate`, both included.
+ */
+export const zDatedSchedule = z.object({
+    name: z.string().min(1).max(80),
+    startDate: z.iso.date(),
+    endDate: z.iso.date(),
+    hours: z.array(zOpeningInterval).max(42)
+});
+
+/**
+ * OpeningStep
+ */
+export const zOpeningStep = z.enum([
+    'verification',
+    'menu',
+    'hours'
+]);
+
+/**
+ * OrderMode
+ */
+export const zOrderMode = z.enum(['delivery', 'pickup']);
 
 /**
  * PaymentCreate
@@ -360,6 +545,112 @@ export const zPinUpdate = z.object({
 });
 
 /**
+ * ReceivedInvitation
+ */
+export const zReceivedInvitation = z.object({
+    id: z.uuid(),
+    restaurantName: z.string(),
+    restaurantAddressText: z.string(),
+    role: zMemberRole,
+    createdAt: z.iso.datetime({ offset: true })
+});
+
+/**
+ * RestaurantApplicationWrite
+ */
+export const zRestaurantApplicationWrite = z.object({
+    name: z.string().min(1).max(80),
+    addressText: z.string().min(1).max(200),
+    phone: z.string().max(40),
+    lat: z.number().gte(-90).lte(90),
+    lng: z.number().gte(-180).lte(180),
+    minOrderMad: z.number().gte(0).optional().default('0'),
+    avgPrepMin: z.int().gte(5).lte(120).optional().default(20)
+});
+
+/**
+ * RestaurantDetails
+ *
+ * `distanceKm`, `deliveryAvailable` and `deliveryEta` are null without `lat` and `lng`.
+ */
+export const zRestaurantDetails = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    categoryNames: z.array(z.string()),
+    thumbnailUrl: z.string().nullable(),
+    coverUrl: z.string().nullable(),
+    deliveryFeeMad: z.int(),
+    pickupEnabled: z.boolean(),
+    minOrderMad: z.number().gte(0),
+    avgPrepMin: z.int(),
+    deliveryEta: zDeliveryEta.nullable(),
+    addressText: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    photoUrl: z.string().nullable(),
+    openState: zOpenState,
+    hours: z.array(zOpeningInterval),
+    datedSchedules: z.array(zDatedSchedule),
+    distanceKm: z.number().nullable(),
+    deliveryAvailable: z.boolean().nullable()
+});
+
+/**
+ * RestaurantPause
+ */
+export const zRestaurantPause = z.object({
+    minutes: z.union([
+        z.literal(15),
+        z.literal(30),
+        z.literal(60)
+    ])
+});
+
+/**
+ * RestaurantSettingsUpdate
+ *
+ * An absent field keeps its value. A list replaces the stored one.
+ */
+export const zRestaurantSettingsUpdate = z.object({
+    isOpen: z.boolean().optional(),
+    pickupEnabled: z.boolean().optional(),
+    selfDeliveryEnabled: z.boolean().optional(),
+    minOrderMad: z.number().gte(0).optional(),
+    avgPrepMin: z.int().gte(5).lte(120).optional(),
+    phone: z.string().max(40).optional(),
+    hours: z.array(zOpeningInterval).max(42).optional(),
+    datedSchedules: z.array(zDatedSchedule).max(12).optional()
+});
+
+/**
+ * RestaurantSummary
+ */
+export const zRestaurantSummary = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    categoryNames: z.array(z.string()),
+    thumbnailUrl: z.string().nullable(),
+    coverUrl: z.string().nullable(),
+    deliveryFeeMad: z.int(),
+    pickupEnabled: z.boolean(),
+    minOrderMad: z.number().gte(0),
+    avgPrepMin: z.int(),
+    deliveryEta: zDeliveryEta.nullable(),
+    distanceKm: z.number(),
+    isNearby: z.boolean(),
+    deliveryAvailable: z.boolean(),
+    matchedDish: zMatchedDish.nullable()
+});
+
+/**
+ * RestaurantPage
+ */
+export const zRestaurantPage = z.object({
+    items: z.array(zRestaurantSummary),
+    nextCursor: z.string().nullable()
+});
+
+/**
  * Role
  */
 export const zRole = z.enum([
@@ -375,6 +666,16 @@ export const zRole = z.enum([
 export const zAlertTestCreate = z.object({
     role: zRole.optional().default('customer'),
     delaySeconds: z.int().gte(0).lte(10).optional().default(0)
+});
+
+/**
+ * SentInvitation
+ */
+export const zSentInvitation = z.object({
+    id: z.uuid(),
+    phone: z.string(),
+    role: zMemberRole,
+    createdAt: z.iso.datetime({ offset: true })
 });
 
 /**
@@ -457,6 +758,40 @@ export const zTakingsRead = z.object({
     cancelledCount: z.int(),
     rejectedCount: z.int(),
     modes: z.array(zModeTakings)
+});
+
+/**
+ * TeamMember
+ */
+export const zTeamMember = z.object({
+    userId: z.uuid(),
+    name: z.string(),
+    phone: z.string(),
+    role: zMemberRole
+});
+
+/**
+ * Team
+ */
+export const zTeam = z.object({
+    members: z.array(zTeamMember),
+    invitations: z.array(zSentInvitation)
+});
+
+/**
+ * TeamMemberUpdate
+ */
+export const zTeamMemberUpdate = z.object({
+    role: zMemberRole
+});
+
+/**
+ * UploadedPhoto
+ */
+export const zUploadedPhoto = z.object({
+    id: z.uuid(),
+    thumbnailUrl: z.string(),
+    photoUrl: z.string()
 });
 
 /**
@@ -548,6 +883,62 @@ export const zAdminRestaurantRead = z.object({
 export const zAdminRestaurantPage = z.object({
     items: z.array(zAdminRestaurantRead),
     nextCursor: z.string().nullable()
+});
+
+/**
+ * ZoneTerms
+ */
+export const zZoneTerms = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    deliveryFeeMad: z.int(),
+    radiusKm: z.number()
+});
+
+/**
+ * ManagedRestaurant
+ */
+export const zManagedRestaurant = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    addressText: z.string(),
+    phone: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    thumbnailUrl: z.string().nullable(),
+    zone: zZoneTerms.nullable(),
+    memberRole: zMemberRole,
+    verification: zVerification,
+    appliedAt: z.iso.datetime({ offset: true }),
+    rejectionReason: z.string().nullable(),
+    isSuspended: z.boolean(),
+    suspensionReason: z.string().nullable(),
+    missingSteps: z.array(zOpeningStep),
+    isOpen: z.boolean(),
+    isAutoClosed: z.boolean(),
+    pausedUntil: z.iso.datetime({ offset: true }).nullable(),
+    openState: zOpenState,
+    hours: z.array(zOpeningInterval),
+    datedSchedules: z.array(zDatedSchedule),
+    pickupEnabled: z.boolean(),
+    selfDeliveryEnabled: z.boolean(),
+    minOrderMad: z.number().gte(0),
+    avgPrepMin: z.int()
+});
+
+/**
+ * MyRestaurant
+ */
+export const zMyRestaurant = z.object({
+    restaurant: zManagedRestaurant.nullable(),
+    invitations: z.array(zReceivedInvitation)
+});
+
+/**
+ * ZoneSuggestion
+ */
+export const zZoneSuggestion = z.object({
+    zone: zZoneTerms.nullable()
 });
 
 /**
@@ -839,6 +1230,141 @@ export const zGetHealthResponse = zHealthRead;
  * Successful Response
  */
 export const zCheckConnectivityResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zGetZoneSuggestionResponse = zZoneSuggestion;
+
+/**
+ * Successful Response
+ */
+export const zListRestaurantsResponse = zRestaurantPage;
+
+/**
+ * Successful Response
+ */
+export const zSubmitRestaurantApplicationResponse = zManagedRestaurant;
+
+/**
+ * Successful Response
+ */
+export const zGetRestaurantResponse = zRestaurantDetails;
+
+/**
+ * Successful Response
+ */
+export const zGetMyRestaurantResponse = zMyRestaurant;
+
+/**
+ * Successful Response
+ */
+export const zResubmitRestaurantApplicationResponse = zManagedRestaurant;
+
+/**
+ * Successful Response
+ */
+export const zUpdateRestaurantSettingsResponse = zManagedRestaurant;
+
+/**
+ * Successful Response
+ */
+export const zResumeRestaurantResponse = zManagedRestaurant;
+
+/**
+ * Successful Response
+ */
+export const zPauseRestaurantResponse = zManagedRestaurant;
+
+/**
+ * Successful Response
+ */
+export const zGetTeamResponse = zTeam;
+
+/**
+ * Successful Response
+ */
+export const zInviteTeamMemberResponse = zTeam;
+
+/**
+ * Successful Response
+ */
+export const zCancelInvitationResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zRemoveTeamMemberResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zUpdateTeamMemberResponse = zTeam;
+
+/**
+ * Successful Response
+ */
+export const zAcceptInvitationResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zDeclineInvitationResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zGetMenuResponse = zMenu;
+
+/**
+ * Successful Response
+ */
+export const zGetEditableMenuResponse = zMenu;
+
+/**
+ * Successful Response
+ */
+export const zCreateMenuCategoryResponse = zMenuCategoryRead;
+
+/**
+ * Successful Response
+ */
+export const zReorderMenuCategoriesResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zDeleteMenuCategoryResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zRenameMenuCategoryResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zReorderMenuItemsResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zCreateMenuItemResponse = zMenuItemRead;
+
+/**
+ * Successful Response
+ */
+export const zDeleteMenuItemResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zUpdateMenuItemResponse = zMenuItemRead;
+
+/**
+ * Successful Response
+ */
+export const zUploadPhotoResponse = zUploadedPhoto;
 
 /**
  * Successful Response
