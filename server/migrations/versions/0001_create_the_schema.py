@@ -310,18 +310,26 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        "ix_orders_active",
-        "orders",
-        ["created_at", "id"],
-        unique=False,
-        postgresql_where="completed_at IS NULL",
-    )
-    op.create_index(
         "ix_orders_active_customer",
         "orders",
         ["customer_id"],
         unique=False,
         postgresql_where="completed_at IS NULL",
+    )
+    op.create_index(
+        op.f("ix_orders_completed_at"),
+        "orders",
+        ["completed_at"],
+        unique=False,
+        postgresql_include=["status", "total_mad"],
+    )
+    op.create_index(
+        "ix_orders_courier_cash",
+        "orders",
+        ["courier_id", "restaurant_id"],
+        unique=False,
+        postgresql_include=["completed_at", "subtotal_mad", "delivery_fee_mad"],
+        postgresql_where="status = 'delivered' AND dispatch = 'platform'",
     )
     op.create_index(
         op.f("ix_orders_courier_id_completed_at_id"),
@@ -355,6 +363,14 @@ def upgrade() -> None:
         ["accept_deadline_at"],
         unique=False,
         postgresql_where="status = 'placed'",
+    )
+    op.create_index(
+        "ix_orders_restaurant_cash",
+        "orders",
+        ["restaurant_id", "courier_id"],
+        unique=False,
+        postgresql_include=["completed_at", "subtotal_mad", "delivery_fee_mad"],
+        postgresql_where="status = 'delivered' AND dispatch = 'platform'",
     )
     op.create_index(
         op.f("ix_orders_restaurant_id_completed_at_id"),
@@ -596,6 +612,13 @@ def upgrade() -> None:
         ["last_fix_at"],
         unique=False,
         postgresql_where="online",
+    )
+    op.create_index(
+        "ix_couriers_pending",
+        "couriers",
+        ["applied_at", "user_id"],
+        unique=False,
+        postgresql_where="verification = 'pending'",
     )
     op.create_index(
         op.f("ix_couriers_position"),
