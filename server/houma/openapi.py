@@ -11,6 +11,11 @@ from pydantic import TypeAdapter
 from houma.auth.schemas import CodeIncorrectDetails
 from houma.error_handlers import InvalidInputDetails
 from houma.errors import ErrorBody
+from houma.orders.placement_schemas import (
+    BasketChangedDetails,
+    BelowMinimumOrderDetails,
+    OutsideDeliveryAreaDetails,
+)
 from houma.realtime.events import ServerEvent
 from houma.routes import api_router
 from houma.sockets.frames import ClientFrame
@@ -22,6 +27,9 @@ ADDITIONAL_SCHEMAS: dict[str, Any] = {
     "ClientFrame": ClientFrame,
     "InvalidInputDetails": InvalidInputDetails,
     "CodeIncorrectDetails": CodeIncorrectDetails,
+    "BasketChangedDetails": BasketChangedDetails,
+    "BelowMinimumOrderDetails": BelowMinimumOrderDetails,
+    "OutsideDeliveryAreaDetails": OutsideDeliveryAreaDetails,
 }
 
 

@@ -7,11 +7,16 @@ from houma.admin.router import router as admin_router
 from houma.auth.router import router as auth_router
 from houma.cash.courier_router import router as courier_cash_router
 from houma.cash.staff_router import router as staff_cash_router
+from houma.couriers.router import router as couriers_router
+from houma.dispatch.router import router as dispatch_router
 from houma.errors import ErrorBody
+from houma.fulfillment.router import router as fulfillment_router
 from houma.health import router as health_router
 from houma.menus.editor_router import router as menu_editor_router
 from houma.menus.photo_router import router as photos_router
 from houma.menus.router import router as menus_router
+from houma.orders.router import router as orders_router
+from houma.orders.staff_router import router as staff_orders_router
 from houma.restaurants.router import router as restaurants_router
 from houma.restaurants.staff_router import router as restaurant_staff_router
 from houma.restaurants.team_router import router as team_router
@@ -45,6 +50,11 @@ api_router.include_router(menu_editor_router)
 api_router.include_router(photos_router)
 
 # Orders, couriers and dispatch
+api_router.include_router(orders_router)
+api_router.include_router(staff_orders_router)
+api_router.include_router(couriers_router)
+api_router.include_router(dispatch_router)
+api_router.include_router(fulfillment_router)
 
 # Cash, account deletion and administration
 api_router.include_router(courier_cash_router)

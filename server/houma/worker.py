@@ -10,7 +10,11 @@ from pydantic import TypeAdapter
 from houma.auth.tasks import delete_expired_credentials
 from houma.clock import get_current_time
 from houma.config import Settings
+from houma.couriers.pings import delete_expired_pings
+from houma.dispatch.tasks import dispatch_orders, expire_courier_positions
+from houma.fulfillment.tasks import cancel_unanswered_orders
 from houma.menus.photo_storage import delete_expired_photos
+from houma.orders.owner_sms import send_owner_sms
 from houma.runtime import Runtime, Services
 
 SWEEP_INTERVAL_SECONDS = 2
@@ -19,6 +23,11 @@ TIME_ADAPTER = TypeAdapter(datetime)
 
 # Each task with its interval in seconds. Every task is safe to run twice or concurrently.
 PERIODIC_TASKS: list[tuple[Callable[[Runtime], None], int]] = [
+    (cancel_unanswered_orders, SWEEP_INTERVAL_SECONDS),
+    (dispatch_orders, SWEEP_INTERVAL_SECONDS),
+    (send_owner_sms, SWEEP_INTERVAL_SECONDS),
+    (expire_courier_positions, SWEEP_INTERVAL_SECONDS),
+    (delete_expired_pings, MAINTENANCE_INTERVAL_SECONDS),
     (delete_expired_credentials, MAINTENANCE_INTERVAL_SECONDS),
     (delete_expired_photos, MAINTENANCE_INTERVAL_SECONDS),
 ]

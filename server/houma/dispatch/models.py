@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, literal
 from sqlalchemy.orm import Mapped, mapped_column
 
 from houma.database import Base, CreationTime, PrimaryKey
@@ -14,6 +14,7 @@ class OfferState(StrEnum):
     OFFERED = "offered"
     ACCEPTED = "accepted"
     DECLINED = "declined"
+    # Also the state of an offer that was withdrawn before its deadline.
     EXPIRED = "expired"
 
 
@@ -30,6 +31,13 @@ class JobOffer(Base):
     courier_id: Mapped[UUID] = mapped_column(
         ForeignKey("couriers.user_id", ondelete="CASCADE"), index=True
     )
+    dispatch_round: Mapped[int]
     state: Mapped[OfferState] = mapped_column(default=OfferState.OFFERED)
     created_at: Mapped[CreationTime]
     expires_at: Mapped[datetime]
+
+
+# Rendered inline: a prepared statement with a bound state could not use the partial indexes.
+IS_OFFER_OPEN = JobOffer.state == literal(
+    OfferState.OFFERED, JobOffer.state.type, literal_execute=True
+)

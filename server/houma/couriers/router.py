@@ -1,0 +1,47 @@
+from fastapi import APIRouter
+
+from houma.auth.dependencies import CurrentUser
+from houma.couriers.models import Courier
+from houma.couriers.pings import record_pings
+from houma.couriers.schemas import (
+    CourierApplication,
+    CourierState,
+    PingBatch,
+    PingResponse,
+    Position,
+)
+from houma.couriers.service import submit_application, update_position
+from houma.couriers.views import build_courier_state
+from houma.geometry import Coordinate
+from houma.runtime import AppRuntime
+
+router = APIRouter(prefix="/couriers/me", tags=["couriers"])
+
+
+@router.get("")
+def get_courier_state(runtime: AppRuntime, user: CurrentUser) -> CourierState:
+    with runtime.open_read_session() as session:
+        return build_courier_state(session, session.get(Courier, user.id))
+
+
+@router.put("/application")
+def submit_courier_application(
+    runtime: AppRuntime, user: CurrentUser, body: CourierApplication
+) -> CourierState:
+    with runtime.begin_transaction() as session:
+        return build_courier_state(session, submit_application(session, user.id, body))
+
+
+@router.put("/position")
+def update_courier_position(runtime: AppRuntime, user: CurrentUser, body: Position) -> CourierState:
+    with runtime.begin_transaction() as session:
+        courier = update_position(session, user.id, Coordinate(body.lat, body.lng))
+        return build_courier_state(session, courier)
+
+
+@router.post("/pings")
+def upload_pings(runtime: AppRuntime, user: CurrentUser, body: PingBatch) -> PingResponse:
+    """Open to staff drivers too. Without an active delivery, it tells the tracker to stop."""
+    with runtime.begin_transaction() as session:
+        is_tracking = record_pings(session, user.id, body)
+    return PingResponse(commands=[] if is_tracking else [["stop"]])
