@@ -3,8 +3,8 @@
 
 import { type Client, type ClientMeta, formDataBodySerializer, type Options as Options2, type RequestResult, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AdjustCashBalanceData, AdjustCashBalanceErrors, AdjustCashBalanceResponses, ApproveRestaurantData, ApproveRestaurantErrors, ApproveRestaurantResponses, CancelInvitationData, CancelInvitationErrors, CancelInvitationResponses, ChangeRestaurantZoneData, ChangeRestaurantZoneErrors, ChangeRestaurantZoneResponses, CheckConnectivityData, CheckConnectivityErrors, CheckConnectivityResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateMenuCategoryData, CreateMenuCategoryErrors, CreateMenuCategoryResponses, CreateMenuItemData, CreateMenuItemErrors, CreateMenuItemResponses, CreateZoneData, CreateZoneErrors, CreateZoneResponses, DeclineInvitationData, DeclineInvitationErrors, DeclineInvitationResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteMenuCategoryData, DeleteMenuCategoryErrors, DeleteMenuCategoryResponses, DeleteMenuItemData, DeleteMenuItemErrors, DeleteMenuItemResponses, DeleteZoneData, DeleteZoneErrors, DeleteZoneResponses, GetAddressData, GetAddressErrors, GetAddressResponses, GetAdminRestaurantData, GetAdminRestaurantErrors, GetAdminRestaurantResponses, GetCourierStatementData, GetCourierStatementErrors, GetCourierStatementResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetEarningsData, GetEarningsErrors, GetEarningsResponses, GetEditableMenuData, GetEditableMenuErrors, GetEditableMenuResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetMenuData, GetMenuErrors, GetMenuResponses, GetMyRestaurantData, GetMyRestaurantErrors, GetMyRestaurantResponses, GetRestaurantData, GetRestaurantErrors, GetRestaurantResponses, GetRestaurantStatementData, GetRestaurantStatementErrors, GetRestaurantStatementResponses, GetTakingsData, GetTakingsErrors, GetTakingsResponses, GetTeamData, GetTeamErrors, GetTeamResponses, GetZoneSuggestionData, GetZoneSuggestionErrors, GetZoneSuggestionResponses, InviteTeamMemberData, InviteTeamMemberErrors, InviteTeamMemberResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListAdminCourierStatementsData, ListAdminCourierStatementsErrors, ListAdminCourierStatementsResponses, ListAdminPaymentsData, ListAdminPaymentsErrors, ListAdminPaymentsResponses, ListAdminRestaurantStatementsData, ListAdminRestaurantStatementsErrors, ListAdminRestaurantStatementsResponses, ListAdminZonesData, ListAdminZonesErrors, ListAdminZonesResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListCounterPaymentsData, ListCounterPaymentsErrors, ListCounterPaymentsResponses, ListCourierJobsData, ListCourierJobsErrors, ListCourierJobsResponses, ListCourierPaymentsData, ListCourierPaymentsErrors, ListCourierPaymentsResponses, ListCourierStatementsData, ListCourierStatementsErrors, ListCourierStatementsResponses, ListRestaurantApplicationsData, ListRestaurantApplicationsErrors, ListRestaurantApplicationsResponses, ListRestaurantPaymentsData, ListRestaurantPaymentsErrors, ListRestaurantPaymentsResponses, ListRestaurantsData, ListRestaurantsErrors, ListRestaurantsResponses, ListRestaurantStatementsData, ListRestaurantStatementsErrors, ListRestaurantStatementsResponses, MoveRestaurantPinData, MoveRestaurantPinErrors, MoveRestaurantPinResponses, PauseRestaurantData, PauseRestaurantErrors, PauseRestaurantResponses, RecordCounterPaymentData, RecordCounterPaymentErrors, RecordCounterPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RecordRefundData, RecordRefundErrors, RecordRefundResponses, RejectRestaurantData, RejectRestaurantErrors, RejectRestaurantResponses, RemoveTeamMemberData, RemoveTeamMemberErrors, RemoveTeamMemberResponses, RenameMenuCategoryData, RenameMenuCategoryErrors, RenameMenuCategoryResponses, ReorderMenuCategoriesData, ReorderMenuCategoriesErrors, ReorderMenuCategoriesResponses, ReorderMenuItemsData, ReorderMenuItemsErrors, ReorderMenuItemsResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, RestoreRestaurantData, RestoreRestaurantErrors, RestoreRestaurantResponses, ResubmitRestaurantApplicationData, ResubmitRestaurantApplicationErrors, ResubmitRestaurantApplicationResponses, ResumeRestaurantData, ResumeRestaurantErrors, ResumeRestaurantResponses, SendTestAlertData, SendTestAlertErrors, SendTestAlertResponses, SignOutUserData, SignOutUserErrors, SignOutUserResponses, SubmitRestaurantApplicationData, SubmitRestaurantApplicationErrors, SubmitRestaurantApplicationResponses, SuspendRestaurantData, SuspendRestaurantErrors, SuspendRestaurantResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateMenuItemData, UpdateMenuItemErrors, UpdateMenuItemResponses, UpdateRestaurantSettingsData, UpdateRestaurantSettingsErrors, UpdateRestaurantSettingsResponses, UpdateTeamMemberData, UpdateTeamMemberErrors, UpdateTeamMemberResponses, UpdateZoneData, UpdateZoneErrors, UpdateZoneResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses } from './types.gen';
-import { zAcceptInvitationResponse, zAdjustCashBalanceResponse, zApproveRestaurantResponse, zCancelInvitationResponse, zChangeRestaurantZoneResponse, zCheckConnectivityResponse, zCreateAddressResponse, zCreateMenuCategoryResponse, zCreateMenuItemResponse, zCreateZoneResponse, zDeclineInvitationResponse, zDeleteAddressResponse, zDeleteMenuCategoryResponse, zDeleteMenuItemResponse, zDeleteZoneResponse, zGetAddressResponse, zGetAdminRestaurantResponse, zGetCourierStatementResponse, zGetCurrentUserResponse, zGetEarningsResponse, zGetEditableMenuResponse, zGetHealthResponse, zGetMenuResponse, zGetMyRestaurantResponse, zGetRestaurantResponse, zGetRestaurantStatementResponse, zGetTakingsResponse, zGetTeamResponse, zGetZoneSuggestionResponse, zInviteTeamMemberResponse, zListAddressesResponse, zListAdminCourierStatementsResponse, zListAdminPaymentsResponse, zListAdminRestaurantStatementsResponse, zListAdminZonesResponse, zListAuditEntriesResponse, zListCounterPaymentsResponse, zListCourierJobsResponse, zListCourierPaymentsResponse, zListCourierStatementsResponse, zListRestaurantApplicationsResponse, zListRestaurantPaymentsResponse, zListRestaurantsResponse, zListRestaurantStatementsResponse, zMoveRestaurantPinResponse, zPauseRestaurantResponse, zRecordCounterPaymentResponse, zRecordPaymentResponse, zRecordRefundResponse, zRejectRestaurantResponse, zRemoveTeamMemberResponse, zRenameMenuCategoryResponse, zReorderMenuCategoriesResponse, zReorderMenuItemsResponse, zRequestSignInCodeResponse, zRestoreRestaurantResponse, zResubmitRestaurantApplicationResponse, zResumeRestaurantResponse, zSendTestAlertResponse, zSignOutUserResponse, zSubmitRestaurantApplicationResponse, zSuspendRestaurantResponse, zUpdateAddressResponse, zUpdateCurrentUserResponse, zUpdateMenuItemResponse, zUpdateRestaurantSettingsResponse, zUpdateTeamMemberResponse, zUpdateZoneResponse, zUploadPhotoResponse, zVerifySignInCodeResponse } from './zod.gen';
+import type { AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptJobOfferData, AcceptJobOfferErrors, AcceptJobOfferResponses, AdjustCashBalanceData, AdjustCashBalanceErrors, AdjustCashBalanceResponses, ApproveRestaurantData, ApproveRestaurantErrors, ApproveRestaurantResponses, CancelInvitationData, CancelInvitationErrors, CancelInvitationResponses, ChangeRestaurantZoneData, ChangeRestaurantZoneErrors, ChangeRestaurantZoneResponses, CheckConnectivityData, CheckConnectivityErrors, CheckConnectivityResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateMenuCategoryData, CreateMenuCategoryErrors, CreateMenuCategoryResponses, CreateMenuItemData, CreateMenuItemErrors, CreateMenuItemResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreateZoneData, CreateZoneErrors, CreateZoneResponses, DeclineInvitationData, DeclineInvitationErrors, DeclineInvitationResponses, DeclineJobOfferData, DeclineJobOfferErrors, DeclineJobOfferResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteMenuCategoryData, DeleteMenuCategoryErrors, DeleteMenuCategoryResponses, DeleteMenuItemData, DeleteMenuItemErrors, DeleteMenuItemResponses, DeleteZoneData, DeleteZoneErrors, DeleteZoneResponses, ExtendPrepTimeData, ExtendPrepTimeErrors, ExtendPrepTimeResponses, GetAddressData, GetAddressErrors, GetAddressResponses, GetAdminRestaurantData, GetAdminRestaurantErrors, GetAdminRestaurantResponses, GetCourierStateData, GetCourierStateErrors, GetCourierStatementData, GetCourierStatementErrors, GetCourierStatementResponses, GetCourierStateResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetEarningsData, GetEarningsErrors, GetEarningsResponses, GetEditableMenuData, GetEditableMenuErrors, GetEditableMenuResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetMenuData, GetMenuErrors, GetMenuResponses, GetMyRestaurantData, GetMyRestaurantErrors, GetMyRestaurantResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetRestaurantData, GetRestaurantErrors, GetRestaurantResponses, GetRestaurantStatementData, GetRestaurantStatementErrors, GetRestaurantStatementResponses, GetTakingsData, GetTakingsErrors, GetTakingsResponses, GetTeamData, GetTeamErrors, GetTeamResponses, GetZoneSuggestionData, GetZoneSuggestionErrors, GetZoneSuggestionResponses, InviteTeamMemberData, InviteTeamMemberErrors, InviteTeamMemberResponses, ListActiveDeliveriesData, ListActiveDeliveriesErrors, ListActiveDeliveriesResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListAdminCourierStatementsData, ListAdminCourierStatementsErrors, ListAdminCourierStatementsResponses, ListAdminPaymentsData, ListAdminPaymentsErrors, ListAdminPaymentsResponses, ListAdminRestaurantStatementsData, ListAdminRestaurantStatementsErrors, ListAdminRestaurantStatementsResponses, ListAdminZonesData, ListAdminZonesErrors, ListAdminZonesResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBoardOrdersData, ListBoardOrdersErrors, ListBoardOrdersResponses, ListCounterPaymentsData, ListCounterPaymentsErrors, ListCounterPaymentsResponses, ListCourierJobsData, ListCourierJobsErrors, ListCourierJobsResponses, ListCourierPaymentsData, ListCourierPaymentsErrors, ListCourierPaymentsResponses, ListCourierStatementsData, ListCourierStatementsErrors, ListCourierStatementsResponses, ListOrderHistoryData, ListOrderHistoryErrors, ListOrderHistoryResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListRestaurantApplicationsData, ListRestaurantApplicationsErrors, ListRestaurantApplicationsResponses, ListRestaurantPaymentsData, ListRestaurantPaymentsErrors, ListRestaurantPaymentsResponses, ListRestaurantsData, ListRestaurantsErrors, ListRestaurantsResponses, ListRestaurantStatementsData, ListRestaurantStatementsErrors, ListRestaurantStatementsResponses, LookUpOrderData, LookUpOrderErrors, LookUpOrderResponses, MarkOrdersDisplayedData, MarkOrdersDisplayedErrors, MarkOrdersDisplayedResponses, MoveRestaurantPinData, MoveRestaurantPinErrors, MoveRestaurantPinResponses, PauseRestaurantData, PauseRestaurantErrors, PauseRestaurantResponses, RecordCounterPaymentData, RecordCounterPaymentErrors, RecordCounterPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RecordRefundData, RecordRefundErrors, RecordRefundResponses, RejectRestaurantData, RejectRestaurantErrors, RejectRestaurantResponses, ReleaseJobData, ReleaseJobErrors, ReleaseJobResponses, RemoveTeamMemberData, RemoveTeamMemberErrors, RemoveTeamMemberResponses, RenameMenuCategoryData, RenameMenuCategoryErrors, RenameMenuCategoryResponses, ReorderMenuCategoriesData, ReorderMenuCategoriesErrors, ReorderMenuCategoriesResponses, ReorderMenuItemsData, ReorderMenuItemsErrors, ReorderMenuItemsResponses, ReplaceCourierData, ReplaceCourierErrors, ReplaceCourierResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, RestoreRestaurantData, RestoreRestaurantErrors, RestoreRestaurantResponses, ResubmitRestaurantApplicationData, ResubmitRestaurantApplicationErrors, ResubmitRestaurantApplicationResponses, ResumeRestaurantData, ResumeRestaurantErrors, ResumeRestaurantResponses, SendTestAlertData, SendTestAlertErrors, SendTestAlertResponses, SetCourierOfflineData, SetCourierOfflineErrors, SetCourierOfflineResponses, SetCourierOnlineData, SetCourierOnlineErrors, SetCourierOnlineResponses, SignOutUserData, SignOutUserErrors, SignOutUserResponses, SubmitCourierApplicationData, SubmitCourierApplicationErrors, SubmitCourierApplicationResponses, SubmitRestaurantApplicationData, SubmitRestaurantApplicationErrors, SubmitRestaurantApplicationResponses, SuspendRestaurantData, SuspendRestaurantErrors, SuspendRestaurantResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateCourierPositionData, UpdateCourierPositionErrors, UpdateCourierPositionResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateMenuItemData, UpdateMenuItemErrors, UpdateMenuItemResponses, UpdateOrderDispatchData, UpdateOrderDispatchErrors, UpdateOrderDispatchResponses, UpdateOrderStatusData, UpdateOrderStatusErrors, UpdateOrderStatusResponses, UpdateRestaurantSettingsData, UpdateRestaurantSettingsErrors, UpdateRestaurantSettingsResponses, UpdateTeamMemberData, UpdateTeamMemberErrors, UpdateTeamMemberResponses, UpdateZoneData, UpdateZoneErrors, UpdateZoneResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, UploadPingsData, UploadPingsErrors, UploadPingsResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses, WaitForCourierData, WaitForCourierErrors, WaitForCourierResponses } from './types.gen';
+import { zAcceptInvitationResponse, zAcceptJobOfferResponse, zAdjustCashBalanceResponse, zApproveRestaurantResponse, zCancelInvitationResponse, zChangeRestaurantZoneResponse, zCheckConnectivityResponse, zCreateAddressResponse, zCreateMenuCategoryResponse, zCreateMenuItemResponse, zCreateOrderResponse, zCreateZoneResponse, zDeclineInvitationResponse, zDeclineJobOfferResponse, zDeleteAddressResponse, zDeleteMenuCategoryResponse, zDeleteMenuItemResponse, zDeleteZoneResponse, zExtendPrepTimeResponse, zGetAddressResponse, zGetAdminRestaurantResponse, zGetCourierStatementResponse, zGetCourierStateResponse, zGetCurrentUserResponse, zGetEarningsResponse, zGetEditableMenuResponse, zGetHealthResponse, zGetMenuResponse, zGetMyRestaurantResponse, zGetOrderResponse, zGetRestaurantResponse, zGetRestaurantStatementResponse, zGetTakingsResponse, zGetTeamResponse, zGetZoneSuggestionResponse, zInviteTeamMemberResponse, zListActiveDeliveriesResponse, zListAddressesResponse, zListAdminCourierStatementsResponse, zListAdminPaymentsResponse, zListAdminRestaurantStatementsResponse, zListAdminZonesResponse, zListAuditEntriesResponse, zListBoardOrdersResponse, zListCounterPaymentsResponse, zListCourierJobsResponse, zListCourierPaymentsResponse, zListCourierStatementsResponse, zListOrderHistoryResponse, zListOrdersResponse, zListRestaurantApplicationsResponse, zListRestaurantPaymentsResponse, zListRestaurantsResponse, zListRestaurantStatementsResponse, zLookUpOrderResponse, zMarkOrdersDisplayedResponse, zMoveRestaurantPinResponse, zPauseRestaurantResponse, zRecordCounterPaymentResponse, zRecordPaymentResponse, zRecordRefundResponse, zRejectRestaurantResponse, zReleaseJobResponse, zRemoveTeamMemberResponse, zRenameMenuCategoryResponse, zReorderMenuCategoriesResponse, zReorderMenuItemsResponse, zReplaceCourierResponse, zRequestSignInCodeResponse, zRestoreRestaurantResponse, zResubmitRestaurantApplicationResponse, zResumeRestaurantResponse, zSendTestAlertResponse, zSetCourierOfflineResponse, zSetCourierOnlineResponse, zSignOutUserResponse, zSubmitCourierApplicationResponse, zSubmitRestaurantApplicationResponse, zSuspendRestaurantResponse, zUpdateAddressResponse, zUpdateCourierPositionResponse, zUpdateCurrentUserResponse, zUpdateMenuItemResponse, zUpdateOrderDispatchResponse, zUpdateOrderStatusResponse, zUpdateRestaurantSettingsResponse, zUpdateTeamMemberResponse, zUpdateZoneResponse, zUploadPhotoResponse, zUploadPingsResponse, zVerifySignInCodeResponse, zWaitForCourierResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -539,6 +539,298 @@ export const uploadPhoto = <ThrowOnError extends boolean = true>(options: Option
         'Content-Type': null,
         ...options.headers
     }
+});
+
+/**
+ * List Orders
+ *
+ * The orders that the caller placed, newest first.
+ */
+export const listOrders = <ThrowOnError extends boolean = true>(options?: Options<ListOrdersData, ThrowOnError>): RequestResult<ListOrdersResponses, ListOrdersErrors, ThrowOnError> => (options?.client ?? client).get<ListOrdersResponses, ListOrdersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListOrdersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders',
+    ...options
+});
+
+/**
+ * Create Order
+ */
+export const createOrder = <ThrowOnError extends boolean = true>(options: Options<CreateOrderData, ThrowOnError>): RequestResult<CreateOrderResponses, CreateOrderErrors, ThrowOnError> => (options.client ?? client).post<CreateOrderResponses, CreateOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Look Up Order
+ *
+ * The order that an idempotency key created, if any.
+ */
+export const lookUpOrder = <ThrowOnError extends boolean = true>(options: Options<LookUpOrderData, ThrowOnError>): RequestResult<LookUpOrderResponses, LookUpOrderErrors, ThrowOnError> => (options.client ?? client).get<LookUpOrderResponses, LookUpOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zLookUpOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/lookup',
+    ...options
+});
+
+/**
+ * Get Order
+ */
+export const getOrder = <ThrowOnError extends boolean = true>(options: Options<GetOrderData, ThrowOnError>): RequestResult<GetOrderResponses, GetOrderErrors, ThrowOnError> => (options.client ?? client).get<GetOrderResponses, GetOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}',
+    ...options
+});
+
+/**
+ * List Active Deliveries
+ *
+ * The orders that the caller is delivering, as a courier or a staff driver, oldest first.
+ */
+export const listActiveDeliveries = <ThrowOnError extends boolean = true>(options?: Options<ListActiveDeliveriesData, ThrowOnError>): RequestResult<ListActiveDeliveriesResponses, ListActiveDeliveriesErrors, ThrowOnError> => (options?.client ?? client).get<ListActiveDeliveriesResponses, ListActiveDeliveriesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListActiveDeliveriesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/deliveries',
+    ...options
+});
+
+/**
+ * List Board Orders
+ *
+ * Every active order of the restaurant, oldest first.
+ */
+export const listBoardOrders = <ThrowOnError extends boolean = true>(options: Options<ListBoardOrdersData, ThrowOnError>): RequestResult<ListBoardOrdersResponses, ListBoardOrdersErrors, ThrowOnError> => (options.client ?? client).get<ListBoardOrdersResponses, ListBoardOrdersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListBoardOrdersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/orders/active',
+    ...options
+});
+
+/**
+ * List Order History
+ *
+ * The restaurant's completed orders, most recently completed first.
+ */
+export const listOrderHistory = <ThrowOnError extends boolean = true>(options: Options<ListOrderHistoryData, ThrowOnError>): RequestResult<ListOrderHistoryResponses, ListOrderHistoryErrors, ThrowOnError> => (options.client ?? client).get<ListOrderHistoryResponses, ListOrderHistoryErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListOrderHistoryResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/orders/history',
+    ...options
+});
+
+/**
+ * Mark Orders Displayed
+ *
+ * Report that a staff device shows these orders, so that the owners get no SMS.
+ */
+export const markOrdersDisplayed = <ThrowOnError extends boolean = true>(options: Options<MarkOrdersDisplayedData, ThrowOnError>): RequestResult<MarkOrdersDisplayedResponses, MarkOrdersDisplayedErrors, ThrowOnError> => (options.client ?? client).post<MarkOrdersDisplayedResponses, MarkOrdersDisplayedErrors, ThrowOnError>({
+    responseValidator: async (data) => await zMarkOrdersDisplayedResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants/{restaurantId}/orders/displayed',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Courier State
+ */
+export const getCourierState = <ThrowOnError extends boolean = true>(options?: Options<GetCourierStateData, ThrowOnError>): RequestResult<GetCourierStateResponses, GetCourierStateErrors, ThrowOnError> => (options?.client ?? client).get<GetCourierStateResponses, GetCourierStateErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetCourierStateResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me',
+    ...options
+});
+
+/**
+ * Submit Courier Application
+ */
+export const submitCourierApplication = <ThrowOnError extends boolean = true>(options: Options<SubmitCourierApplicationData, ThrowOnError>): RequestResult<SubmitCourierApplicationResponses, SubmitCourierApplicationErrors, ThrowOnError> => (options.client ?? client).put<SubmitCourierApplicationResponses, SubmitCourierApplicationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSubmitCourierApplicationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/application',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Update Courier Position
+ */
+export const updateCourierPosition = <ThrowOnError extends boolean = true>(options: Options<UpdateCourierPositionData, ThrowOnError>): RequestResult<UpdateCourierPositionResponses, UpdateCourierPositionErrors, ThrowOnError> => (options.client ?? client).put<UpdateCourierPositionResponses, UpdateCourierPositionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateCourierPositionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/position',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Upload Pings
+ *
+ * Open to staff drivers too. Without an active delivery, it tells the tracker to stop.
+ */
+export const uploadPings = <ThrowOnError extends boolean = true>(options: Options<UploadPingsData, ThrowOnError>): RequestResult<UploadPingsResponses, UploadPingsErrors, ThrowOnError> => (options.client ?? client).post<UploadPingsResponses, UploadPingsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUploadPingsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/pings',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Set Courier Online
+ */
+export const setCourierOnline = <ThrowOnError extends boolean = true>(options: Options<SetCourierOnlineData, ThrowOnError>): RequestResult<SetCourierOnlineResponses, SetCourierOnlineErrors, ThrowOnError> => (options.client ?? client).post<SetCourierOnlineResponses, SetCourierOnlineErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetCourierOnlineResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/online',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Set Courier Offline
+ */
+export const setCourierOffline = <ThrowOnError extends boolean = true>(options?: Options<SetCourierOfflineData, ThrowOnError>): RequestResult<SetCourierOfflineResponses, SetCourierOfflineErrors, ThrowOnError> => (options?.client ?? client).post<SetCourierOfflineResponses, SetCourierOfflineErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSetCourierOfflineResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/offline',
+    ...options
+});
+
+/**
+ * Accept Job Offer
+ */
+export const acceptJobOffer = <ThrowOnError extends boolean = true>(options: Options<AcceptJobOfferData, ThrowOnError>): RequestResult<AcceptJobOfferResponses, AcceptJobOfferErrors, ThrowOnError> => (options.client ?? client).post<AcceptJobOfferResponses, AcceptJobOfferErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zAcceptJobOfferResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/offers/{offerId}/accept',
+    ...options
+});
+
+/**
+ * Decline Job Offer
+ */
+export const declineJobOffer = <ThrowOnError extends boolean = true>(options: Options<DeclineJobOfferData, ThrowOnError>): RequestResult<DeclineJobOfferResponses, DeclineJobOfferErrors, ThrowOnError> => (options.client ?? client).post<DeclineJobOfferResponses, DeclineJobOfferErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zDeclineJobOfferResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/offers/{offerId}/decline',
+    ...options
+});
+
+/**
+ * Update Order Status
+ */
+export const updateOrderStatus = <ThrowOnError extends boolean = true>(options: Options<UpdateOrderStatusData, ThrowOnError>): RequestResult<UpdateOrderStatusResponses, UpdateOrderStatusErrors, ThrowOnError> => (options.client ?? client).patch<UpdateOrderStatusResponses, UpdateOrderStatusErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateOrderStatusResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/status',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Extend Prep Time
+ *
+ * Add 10 minutes, which moves the ETA and the dispatch time.
+ */
+export const extendPrepTime = <ThrowOnError extends boolean = true>(options: Options<ExtendPrepTimeData, ThrowOnError>): RequestResult<ExtendPrepTimeResponses, ExtendPrepTimeErrors, ThrowOnError> => (options.client ?? client).post<ExtendPrepTimeResponses, ExtendPrepTimeErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zExtendPrepTimeResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/extend',
+    ...options
+});
+
+/**
+ * Update Order Dispatch
+ *
+ * Choose or change the staff driver, or switch to a platform courier.
+ */
+export const updateOrderDispatch = <ThrowOnError extends boolean = true>(options: Options<UpdateOrderDispatchData, ThrowOnError>): RequestResult<UpdateOrderDispatchResponses, UpdateOrderDispatchErrors, ThrowOnError> => (options.client ?? client).put<UpdateOrderDispatchResponses, UpdateOrderDispatchErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateOrderDispatchResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/dispatch',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Wait For Courier
+ *
+ * Dismiss the no-courier alert until the next round fails.
+ */
+export const waitForCourier = <ThrowOnError extends boolean = true>(options: Options<WaitForCourierData, ThrowOnError>): RequestResult<WaitForCourierResponses, WaitForCourierErrors, ThrowOnError> => (options.client ?? client).post<WaitForCourierResponses, WaitForCourierErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zWaitForCourierResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/wait-for-courier',
+    ...options
+});
+
+/**
+ * Replace Courier
+ */
+export const replaceCourier = <ThrowOnError extends boolean = true>(options: Options<ReplaceCourierData, ThrowOnError>): RequestResult<ReplaceCourierResponses, ReplaceCourierErrors, ThrowOnError> => (options.client ?? client).post<ReplaceCourierResponses, ReplaceCourierErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zReplaceCourierResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/replace-courier',
+    ...options
+});
+
+/**
+ * Release Job
+ */
+export const releaseJob = <ThrowOnError extends boolean = true>(options: Options<ReleaseJobData, ThrowOnError>): RequestResult<ReleaseJobResponses, ReleaseJobErrors, ThrowOnError> => (options.client ?? client).post<ReleaseJobResponses, ReleaseJobErrors, ThrowOnError>({
+    responseValidator: async (data) => await zReleaseJobResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}/release',
+    ...options
 });
 
 /**

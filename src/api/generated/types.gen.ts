@@ -6,6 +6,13 @@ export type ClientOptions = {
 };
 
 /**
+ * Actor
+ *
+ * The capacity in which someone acts on an order.
+ */
+export type Actor = 'customer' | 'restaurant' | 'driver' | 'admin' | 'system';
+
+/**
  * AddressCreate
  */
 export type AddressCreate = {
@@ -75,6 +82,36 @@ export type AddressRead = {
      * Isdefault
      */
     isDefault: boolean;
+};
+
+/**
+ * AddressSnapshot
+ */
+export type AddressSnapshot = {
+    /**
+     * Label
+     */
+    label: string;
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Details
+     */
+    details: string;
+    /**
+     * Instructions
+     */
+    instructions: string;
 };
 
 /**
@@ -414,6 +451,89 @@ export type CounterPaymentList = {
 };
 
 /**
+ * CourierApplication
+ */
+export type CourierApplication = {
+    vehicleType: VehicleType;
+    /**
+     * City
+     */
+    city: string;
+};
+
+/**
+ * CourierPosition
+ */
+export type CourierPosition = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Heading
+     */
+    heading: number | null;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Receivedat
+     */
+    receivedAt: string;
+};
+
+/**
+ * CourierRead
+ */
+export type CourierRead = {
+    vehicleType: VehicleType;
+    /**
+     * City
+     */
+    city: string;
+    verification: Verification;
+    /**
+     * Rejectionreason
+     */
+    rejectionReason: string | null;
+    /**
+     * Issuspended
+     */
+    isSuspended: boolean;
+    /**
+     * Suspensionreason
+     */
+    suspensionReason: string | null;
+    /**
+     * Online
+     */
+    online: boolean;
+    offlineReason: OfflineReason | null;
+    position: Position | null;
+    /**
+     * Lastfixat
+     */
+    lastFixAt: string | null;
+    offer: JobOfferRead | null;
+    /**
+     * Activeorderid
+     */
+    activeOrderId: string | null;
+};
+
+/**
+ * CourierState
+ */
+export type CourierState = {
+    courier: CourierRead | null;
+};
+
+/**
  * DatedSchedule
  *
  * Replaces the weekly hours from `startDate` to `endDate`, both included.
@@ -449,6 +569,41 @@ export type DeliveryEta = {
      * Maxminutes
      */
     maxMinutes: number;
+};
+
+/**
+ * DispatchMode
+ */
+export type DispatchMode = 'platform' | 'self' | 'none';
+
+/**
+ * DisplayedOrders
+ */
+export type DisplayedOrders = {
+    /**
+     * Orderids
+     */
+    orderIds: Array<string>;
+};
+
+/**
+ * DropArea
+ *
+ * The neighbourhood and a rounded pin, for those who may not see the exact address.
+ */
+export type DropArea = {
+    /**
+     * Text
+     */
+    text: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
 };
 
 /**
@@ -528,6 +683,22 @@ export type ErrorBody = {
 export type ErrorCode = 'unauthenticated' | 'forbidden' | 'not_found' | 'method_not_allowed' | 'request_too_large' | 'invalid_input' | 'app_version_unsupported' | 'rate_limited' | 'internal_error' | 'service_unavailable' | 'account_banned' | 'invalid_phone' | 'code_incorrect' | 'code_expired' | 'code_attempts_exhausted' | 'name_required' | 'sms_unavailable' | 'address_limit_reached' | 'restaurant_closed' | 'restaurant_not_ready' | 'restaurant_already_verified' | 'schedules_overlap' | 'already_restaurant_member' | 'team_full' | 'last_owner' | 'member_on_delivery' | 'menu_full' | 'menu_changed' | 'photo_too_large' | 'photo_invalid' | 'photo_expired' | 'basket_changed' | 'idempotency_key_reused' | 'too_many_active_orders' | 'pickup_unavailable' | 'outside_delivery_area' | 'below_minimum_order' | 'cash_change_too_low' | 'order_state_conflict' | 'reason_required' | 'cash_not_confirmed' | 'self_delivery_disabled' | 'courier_already_verified' | 'courier_not_verified' | 'courier_suspended' | 'courier_offline' | 'offer_closed' | 'zone_has_restaurants' | 'payment_exceeds_balance' | 'payment_key_reused' | 'counter_payment_unavailable' | 'deletion_active_order' | 'deletion_cash_balance' | 'deletion_restaurant_active_order' | 'deletion_restaurant_cash_balance' | 'deletion_last_admin' | 'application_not_pending' | 'suspension_conflict' | 'restaurant_has_no_owner' | 'ban_active_order' | 'ban_admin';
 
 /**
+ * Eta
+ *
+ * A range before pickup. Both ends are equal afterwards.
+ */
+export type Eta = {
+    /**
+     * Earliestat
+     */
+    earliestAt: string;
+    /**
+     * Latestat
+     */
+    latestAt: string;
+};
+
+/**
  * HealthRead
  */
 export type HealthRead = {
@@ -550,6 +721,58 @@ export type InvitationCreate = {
      */
     phone: string;
     role?: MemberRole;
+};
+
+/**
+ * JobOfferRead
+ */
+export type JobOfferRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Orderid
+     */
+    orderId: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Expiresat
+     */
+    expiresAt: string;
+    restaurant: OrderRestaurant;
+    dropArea: DropArea | null;
+    /**
+     * Readydueat
+     */
+    readyDueAt: string | null;
+    /**
+     * Isready
+     */
+    isReady: boolean;
+    /**
+     * Pickupdistancekm
+     */
+    pickupDistanceKm: number;
+    /**
+     * Dropdistancekm
+     */
+    dropDistanceKm: number;
+    /**
+     * Feemad
+     */
+    feeMad: number;
+    /**
+     * Totalmad
+     */
+    totalMad: number;
+    /**
+     * Cashchangeformad
+     */
+    cashChangeForMad: number | null;
 };
 
 /**
@@ -948,6 +1171,13 @@ export type MyRestaurant = {
 };
 
 /**
+ * OfflineReason
+ *
+ * Why the server put a courier offline.
+ */
+export type OfflineReason = 'offers_expired' | 'position_stale' | 'suspended';
+
+/**
  * OpenState
  *
  * `closesAt` and `opensAt` are null if they do not apply or are more than a week away.
@@ -995,9 +1225,360 @@ export type OpeningInterval = {
 export type OpeningStep = 'verification' | 'menu' | 'hours';
 
 /**
+ * OrderAction
+ */
+export type OrderAction = 'accept' | 'reject' | 'start_preparing' | 'mark_ready' | 'mark_picked_up' | 'mark_delivered' | 'mark_collected' | 'cancel' | 'extend_prep_time' | 'use_own_driver' | 'use_platform_courier' | 'wait_for_courier' | 'replace_courier' | 'release' | 'reassign';
+
+/**
+ * OrderContact
+ */
+export type OrderContact = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string | null;
+};
+
+/**
+ * OrderCreate
+ */
+export type OrderCreate = {
+    /**
+     * Restaurantid
+     */
+    restaurantId: string;
+    mode: OrderMode;
+    /**
+     * Addressid
+     */
+    addressId?: string | null;
+    /**
+     * Cashchangeformad
+     */
+    cashChangeForMad?: number | null;
+    /**
+     * Expecteddeliveryfeemad
+     */
+    expectedDeliveryFeeMad: number;
+    /**
+     * Lines
+     */
+    lines: Array<OrderLineCreate>;
+};
+
+/**
+ * OrderDispatchUpdate
+ */
+export type OrderDispatchUpdate = {
+    /**
+     * Dispatch
+     */
+    dispatch: 'platform' | 'self';
+    /**
+     * Driverid
+     */
+    driverId?: string | null;
+};
+
+/**
+ * OrderLineCreate
+ */
+export type OrderLineCreate = {
+    /**
+     * Itemid
+     */
+    itemId: string;
+    /**
+     * Qty
+     */
+    qty: number;
+    /**
+     * Options
+     */
+    options?: Array<string>;
+    /**
+     * Note
+     */
+    note?: string | null;
+    /**
+     * Expectedlinepricemad
+     */
+    expectedLinePriceMad: number;
+};
+
+/**
+ * OrderLineRead
+ */
+export type OrderLineRead = {
+    /**
+     * Itemid
+     */
+    itemId: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Qty
+     */
+    qty: number;
+    /**
+     * Options
+     */
+    options: Array<string>;
+    /**
+     * Unitpricemad
+     */
+    unitPriceMad: number;
+    /**
+     * Linepricemad
+     */
+    linePriceMad: number;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Thumbnailurl
+     */
+    thumbnailUrl: string | null;
+};
+
+/**
+ * OrderList
+ */
+export type OrderList = {
+    /**
+     * Items
+     */
+    items: Array<OrderRead>;
+};
+
+/**
+ * OrderListState
+ */
+export type OrderListState = 'active' | 'past';
+
+/**
+ * OrderLookup
+ */
+export type OrderLookup = {
+    order: OrderRead | null;
+};
+
+/**
  * OrderMode
  */
 export type OrderMode = 'delivery' | 'pickup';
+
+/**
+ * OrderPage
+ */
+export type OrderPage = {
+    /**
+     * Items
+     */
+    items: Array<OrderRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * OrderRead
+ */
+export type OrderRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Version
+     */
+    version: number;
+    capacity: Actor;
+    /**
+     * Allowedactions
+     */
+    allowedActions: Array<OrderAction>;
+    mode: OrderMode;
+    status: OrderStatus;
+    /**
+     * Statushistory
+     */
+    statusHistory: Array<StatusChange>;
+    /**
+     * Isactive
+     */
+    isActive: boolean;
+    /**
+     * Restaurantid
+     */
+    restaurantId: string;
+    restaurant: OrderRestaurant;
+    customer: OrderContact | null;
+    addressSnapshot: AddressSnapshot | null;
+    dropArea: DropArea | null;
+    /**
+     * Distancekm
+     */
+    distanceKm: number | null;
+    /**
+     * Lines
+     */
+    lines: Array<OrderLineRead>;
+    /**
+     * Subtotalmad
+     */
+    subtotalMad: number;
+    /**
+     * Deliveryfeemad
+     */
+    deliveryFeeMad: number;
+    /**
+     * Totalmad
+     */
+    totalMad: number;
+    /**
+     * Cashchangeformad
+     */
+    cashChangeForMad: number | null;
+    /**
+     * Changeduemad
+     */
+    changeDueMad: number | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Updatedat
+     */
+    updatedAt: string;
+    /**
+     * Completedat
+     */
+    completedAt: string | null;
+    /**
+     * Acceptdeadlineat
+     */
+    acceptDeadlineAt: string | null;
+    /**
+     * Prepmin
+     */
+    prepMin: number | null;
+    /**
+     * Readydueat
+     */
+    readyDueAt: string | null;
+    eta: Eta | null;
+    reasonCode: ReasonCode | null;
+    /**
+     * Rejectreason
+     */
+    rejectReason: string | null;
+    /**
+     * Cancelreason
+     */
+    cancelReason: string | null;
+    cancelledBy: Actor | null;
+    dispatch: DispatchMode;
+    /**
+     * Islookingforcourier
+     */
+    isLookingForCourier: boolean;
+    /**
+     * Hasnocourieralert
+     */
+    hasNoCourierAlert: boolean;
+    /**
+     * Courierid
+     */
+    courierId: string | null;
+    courier: OrderContact | null;
+    courierPosition: CourierPosition | null;
+    /**
+     * Courierlastseenat
+     */
+    courierLastSeenAt: string | null;
+    /**
+     * Islivetrackingavailable
+     */
+    isLiveTrackingAvailable: boolean;
+};
+
+/**
+ * OrderRestaurant
+ */
+export type OrderRestaurant = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string | null;
+    /**
+     * Addresstext
+     */
+    addressText: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Thumbnailurl
+     */
+    thumbnailUrl: string | null;
+};
+
+/**
+ * OrderStatus
+ */
+export type OrderStatus = 'placed' | 'accepted' | 'preparing' | 'ready' | 'picked_up' | 'delivered' | 'collected' | 'rejected' | 'cancelled';
+
+/**
+ * OrderStatusUpdate
+ */
+export type OrderStatusUpdate = {
+    status: OrderStatus;
+    /**
+     * Prepmin
+     */
+    prepMin?: number | null;
+    dispatch?: DispatchMode | null;
+    /**
+     * Driverid
+     */
+    driverId?: string | null;
+    reasonCode?: ReasonCode | null;
+    /**
+     * Reason
+     */
+    reason?: string | null;
+    /**
+     * Soldoutitemids
+     */
+    soldOutItemIds?: Array<string> | null;
+    /**
+     * Iscashcollected
+     */
+    isCashCollected?: boolean | null;
+};
 
 /**
  * PaymentCreate
@@ -1083,6 +1664,75 @@ export type PinUpdate = {
      */
     addressText?: string | null;
 };
+
+/**
+ * Ping
+ */
+export type Ping = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Heading
+     */
+    heading?: number | null;
+    /**
+     * At
+     */
+    at: string;
+};
+
+/**
+ * PingBatch
+ */
+export type PingBatch = {
+    /**
+     * Pings
+     */
+    pings: Array<Ping>;
+    /**
+     * Clockoffsetms
+     */
+    clockOffsetMs?: number;
+};
+
+/**
+ * PingResponse
+ *
+ * The native tracker runs the commands under this key, also while the app is suspended.
+ */
+export type PingResponse = {
+    /**
+     * Background Geolocation
+     */
+    background_geolocation: Array<Array<'stop'>>;
+};
+
+/**
+ * Position
+ */
+export type Position = {
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+};
+
+/**
+ * ReasonCode
+ *
+ * Why an order was rejected or cancelled. The app translates the code.
+ */
+export type ReasonCode = 'item_sold_out' | 'too_busy' | 'closing' | 'no_courier' | 'not_collected' | 'customer_absent' | 'customer_refused' | 'accept_timeout' | 'other';
 
 /**
  * ReceivedInvitation
@@ -1499,6 +2149,17 @@ export type StatementRead = {
 };
 
 /**
+ * StatusChange
+ */
+export type StatusChange = {
+    status: OrderStatus;
+    /**
+     * At
+     */
+    at: string;
+};
+
+/**
  * TakingsMode
  */
 export type TakingsMode = 'platform_delivery' | 'self_delivery' | 'pickup';
@@ -1626,6 +2287,11 @@ export type UserUpdate = {
     name?: string | null;
     language?: Language | null;
 };
+
+/**
+ * VehicleType
+ */
+export type VehicleType = 'bicycle' | 'moped' | 'car';
 
 /**
  * Verification
@@ -1770,32 +2436,6 @@ export type CourierPingEvent = {
 };
 
 /**
- * CourierPosition
- */
-export type CourierPosition = {
-    /**
-     * Lat
-     */
-    lat: number;
-    /**
-     * Lng
-     */
-    lng: number;
-    /**
-     * Heading
-     */
-    heading: number | null;
-    /**
-     * At
-     */
-    at: string;
-    /**
-     * Receivedat
-     */
-    receivedAt: string;
-};
-
-/**
  * CourierUpdatedEvent
  *
  * The recipient's availability, offer, assignment or cash balance changed.
@@ -1852,11 +2492,6 @@ export type OrderNewEvent = {
      */
     restaurantId: string;
 };
-
-/**
- * OrderStatus
- */
-export type OrderStatus = 'placed' | 'accepted' | 'preparing' | 'ready' | 'picked_up' | 'delivered' | 'collected' | 'rejected' | 'cancelled';
 
 /**
  * OrderStatusEvent
@@ -2065,6 +2700,125 @@ export type CodeIncorrectDetails = {
      * Remainingattempts
      */
     remainingAttempts: number;
+};
+
+/**
+ * CurrentLine
+ *
+ * A basket line as the menu prices it now.
+ */
+export type CurrentLine = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Unitpricemad
+     */
+    unitPriceMad: number;
+    /**
+     * Options
+     */
+    options: Array<PricedOption>;
+    /**
+     * Linepricemad
+     */
+    linePriceMad: number;
+};
+
+/**
+ * LineChange
+ */
+export type LineChange = {
+    /**
+     * Lineindex
+     */
+    lineIndex: number;
+    /**
+     * Itemid
+     */
+    itemId: string;
+    kind: LineChangeKind;
+    /**
+     * Expectedlinepricemad
+     */
+    expectedLinePriceMad: number;
+    /**
+     * Removedoptions
+     */
+    removedOptions: Array<string>;
+    current: CurrentLine | null;
+};
+
+/**
+ * LineChangeKind
+ */
+export type LineChangeKind = 'unavailable' | 'option_removed' | 'price_changed';
+
+/**
+ * PricedOption
+ */
+export type PricedOption = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Pricemad
+     */
+    priceMad: number;
+};
+
+/**
+ * BasketChangedDetails
+ *
+ * The changed lines, and the totals of the basket once every change is applied.
+ */
+export type BasketChangedDetails = {
+    /**
+     * Lines
+     */
+    lines: Array<LineChange>;
+    /**
+     * Expecteddeliveryfeemad
+     */
+    expectedDeliveryFeeMad: number;
+    /**
+     * Deliveryfeemad
+     */
+    deliveryFeeMad: number;
+    /**
+     * Subtotalmad
+     */
+    subtotalMad: number;
+    /**
+     * Totalmad
+     */
+    totalMad: number;
+};
+
+/**
+ * BelowMinimumOrderDetails
+ */
+export type BelowMinimumOrderDetails = {
+    /**
+     * Minordermad
+     */
+    minOrderMad: number;
+    /**
+     * Subtotalmad
+     */
+    subtotalMad: number;
+};
+
+/**
+ * OutsideDeliveryAreaDetails
+ */
+export type OutsideDeliveryAreaDetails = {
+    /**
+     * Pickupenabled
+     */
+    pickupEnabled: boolean;
 };
 
 export type RequestSignInCodeData = {
@@ -3430,6 +4184,743 @@ export type UploadPhotoResponses = {
 };
 
 export type UploadPhotoResponse = UploadPhotoResponses[keyof UploadPhotoResponses];
+
+export type ListOrdersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * State
+         */
+        state?: OrderListState | null;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/orders';
+};
+
+export type ListOrdersErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListOrdersError = ListOrdersErrors[keyof ListOrdersErrors];
+
+export type ListOrdersResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderPage;
+};
+
+export type ListOrdersResponse = ListOrdersResponses[keyof ListOrdersResponses];
+
+export type CreateOrderData = {
+    body: OrderCreate;
+    headers: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key': string;
+    };
+    path?: never;
+    query?: never;
+    url: '/orders';
+};
+
+export type CreateOrderErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type CreateOrderError = CreateOrderErrors[keyof CreateOrderErrors];
+
+export type CreateOrderResponses = {
+    /**
+     * Successful Response
+     */
+    201: OrderRead;
+};
+
+export type CreateOrderResponse = CreateOrderResponses[keyof CreateOrderResponses];
+
+export type LookUpOrderData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Idempotencykey
+         */
+        idempotencyKey: string;
+    };
+    url: '/orders/lookup';
+};
+
+export type LookUpOrderErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type LookUpOrderError = LookUpOrderErrors[keyof LookUpOrderErrors];
+
+export type LookUpOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderLookup;
+};
+
+export type LookUpOrderResponse = LookUpOrderResponses[keyof LookUpOrderResponses];
+
+export type GetOrderData = {
+    body?: never;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: {
+        /**
+         * Capacity
+         *
+         * Defaults to the caller's first of customer, restaurant and driver.
+         */
+        capacity?: Actor | null;
+    };
+    url: '/orders/{orderId}';
+};
+
+export type GetOrderErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetOrderError = GetOrderErrors[keyof GetOrderErrors];
+
+export type GetOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderRead;
+};
+
+export type GetOrderResponse = GetOrderResponses[keyof GetOrderResponses];
+
+export type ListActiveDeliveriesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/deliveries';
+};
+
+export type ListActiveDeliveriesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListActiveDeliveriesError = ListActiveDeliveriesErrors[keyof ListActiveDeliveriesErrors];
+
+export type ListActiveDeliveriesResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderList;
+};
+
+export type ListActiveDeliveriesResponse = ListActiveDeliveriesResponses[keyof ListActiveDeliveriesResponses];
+
+export type ListBoardOrdersData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/orders/active';
+};
+
+export type ListBoardOrdersErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListBoardOrdersError = ListBoardOrdersErrors[keyof ListBoardOrdersErrors];
+
+export type ListBoardOrdersResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderList;
+};
+
+export type ListBoardOrdersResponse = ListBoardOrdersResponses[keyof ListBoardOrdersResponses];
+
+export type ListOrderHistoryData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/restaurants/{restaurantId}/orders/history';
+};
+
+export type ListOrderHistoryErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListOrderHistoryError = ListOrderHistoryErrors[keyof ListOrderHistoryErrors];
+
+export type ListOrderHistoryResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderPage;
+};
+
+export type ListOrderHistoryResponse = ListOrderHistoryResponses[keyof ListOrderHistoryResponses];
+
+export type MarkOrdersDisplayedData = {
+    body: DisplayedOrders;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/orders/displayed';
+};
+
+export type MarkOrdersDisplayedErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type MarkOrdersDisplayedError = MarkOrdersDisplayedErrors[keyof MarkOrdersDisplayedErrors];
+
+export type MarkOrdersDisplayedResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type MarkOrdersDisplayedResponse = MarkOrdersDisplayedResponses[keyof MarkOrdersDisplayedResponses];
+
+export type GetCourierStateData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/couriers/me';
+};
+
+export type GetCourierStateErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetCourierStateError = GetCourierStateErrors[keyof GetCourierStateErrors];
+
+export type GetCourierStateResponses = {
+    /**
+     * Successful Response
+     */
+    200: CourierState;
+};
+
+export type GetCourierStateResponse = GetCourierStateResponses[keyof GetCourierStateResponses];
+
+export type SubmitCourierApplicationData = {
+    body: CourierApplication;
+    path?: never;
+    query?: never;
+    url: '/couriers/me/application';
+};
+
+export type SubmitCourierApplicationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SubmitCourierApplicationError = SubmitCourierApplicationErrors[keyof SubmitCourierApplicationErrors];
+
+export type SubmitCourierApplicationResponses = {
+    /**
+     * Successful Response
+     */
+    200: CourierState;
+};
+
+export type SubmitCourierApplicationResponse = SubmitCourierApplicationResponses[keyof SubmitCourierApplicationResponses];
+
+export type UpdateCourierPositionData = {
+    body: Position;
+    path?: never;
+    query?: never;
+    url: '/couriers/me/position';
+};
+
+export type UpdateCourierPositionErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateCourierPositionError = UpdateCourierPositionErrors[keyof UpdateCourierPositionErrors];
+
+export type UpdateCourierPositionResponses = {
+    /**
+     * Successful Response
+     */
+    200: CourierState;
+};
+
+export type UpdateCourierPositionResponse = UpdateCourierPositionResponses[keyof UpdateCourierPositionResponses];
+
+export type UploadPingsData = {
+    body: PingBatch;
+    path?: never;
+    query?: never;
+    url: '/couriers/me/pings';
+};
+
+export type UploadPingsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UploadPingsError = UploadPingsErrors[keyof UploadPingsErrors];
+
+export type UploadPingsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PingResponse;
+};
+
+export type UploadPingsResponse = UploadPingsResponses[keyof UploadPingsResponses];
+
+export type SetCourierOnlineData = {
+    body: Position;
+    path?: never;
+    query?: never;
+    url: '/couriers/me/online';
+};
+
+export type SetCourierOnlineErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SetCourierOnlineError = SetCourierOnlineErrors[keyof SetCourierOnlineErrors];
+
+export type SetCourierOnlineResponses = {
+    /**
+     * Successful Response
+     */
+    200: CourierState;
+};
+
+export type SetCourierOnlineResponse = SetCourierOnlineResponses[keyof SetCourierOnlineResponses];
+
+export type SetCourierOfflineData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/couriers/me/offline';
+};
+
+export type SetCourierOfflineErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SetCourierOfflineError = SetCourierOfflineErrors[keyof SetCourierOfflineErrors];
+
+export type SetCourierOfflineResponses = {
+    /**
+     * Successful Response
+     */
+    200: CourierState;
+};
+
+export type SetCourierOfflineResponse = SetCourierOfflineResponses[keyof SetCourierOfflineResponses];
+
+export type AcceptJobOfferData = {
+    body?: never;
+    path: {
+        /**
+         * Offerid
+         */
+        offerId: string;
+    };
+    query?: never;
+    url: '/couriers/me/offers/{offerId}/accept';
+};
+
+export type AcceptJobOfferErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type AcceptJobOfferError = AcceptJobOfferErrors[keyof AcceptJobOfferErrors];
+
+export type AcceptJobOfferResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderRead;
+};
+
+export type AcceptJobOfferResponse = AcceptJobOfferResponses[keyof AcceptJobOfferResponses];
+
+export type DeclineJobOfferData = {
+    body?: never;
+    path: {
+        /**
+         * Offerid
+         */
+        offerId: string;
+    };
+    query?: never;
+    url: '/couriers/me/offers/{offerId}/decline';
+};
+
+export type DeclineJobOfferErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type DeclineJobOfferError = DeclineJobOfferErrors[keyof DeclineJobOfferErrors];
+
+export type DeclineJobOfferResponses = {
+    /**
+     * Successful Response
+     */
+    200: CourierState;
+};
+
+export type DeclineJobOfferResponse = DeclineJobOfferResponses[keyof DeclineJobOfferResponses];
+
+export type UpdateOrderStatusData = {
+    body: OrderStatusUpdate;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: {
+        /**
+         * Capacity
+         *
+         * Defaults to the caller's first of customer, restaurant and driver.
+         */
+        capacity?: Actor | null;
+    };
+    url: '/orders/{orderId}/status';
+};
+
+export type UpdateOrderStatusErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateOrderStatusError = UpdateOrderStatusErrors[keyof UpdateOrderStatusErrors];
+
+export type UpdateOrderStatusResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderRead;
+};
+
+export type UpdateOrderStatusResponse = UpdateOrderStatusResponses[keyof UpdateOrderStatusResponses];
+
+export type ExtendPrepTimeData = {
+    body?: never;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/extend';
+};
+
+export type ExtendPrepTimeErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ExtendPrepTimeError = ExtendPrepTimeErrors[keyof ExtendPrepTimeErrors];
+
+export type ExtendPrepTimeResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderRead;
+};
+
+export type ExtendPrepTimeResponse = ExtendPrepTimeResponses[keyof ExtendPrepTimeResponses];
+
+export type UpdateOrderDispatchData = {
+    body: OrderDispatchUpdate;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/dispatch';
+};
+
+export type UpdateOrderDispatchErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateOrderDispatchError = UpdateOrderDispatchErrors[keyof UpdateOrderDispatchErrors];
+
+export type UpdateOrderDispatchResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderRead;
+};
+
+export type UpdateOrderDispatchResponse = UpdateOrderDispatchResponses[keyof UpdateOrderDispatchResponses];
+
+export type WaitForCourierData = {
+    body?: never;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/wait-for-courier';
+};
+
+export type WaitForCourierErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type WaitForCourierError = WaitForCourierErrors[keyof WaitForCourierErrors];
+
+export type WaitForCourierResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderRead;
+};
+
+export type WaitForCourierResponse = WaitForCourierResponses[keyof WaitForCourierResponses];
+
+export type ReplaceCourierData = {
+    body?: never;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/replace-courier';
+};
+
+export type ReplaceCourierErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ReplaceCourierError = ReplaceCourierErrors[keyof ReplaceCourierErrors];
+
+export type ReplaceCourierResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderRead;
+};
+
+export type ReplaceCourierResponse = ReplaceCourierResponses[keyof ReplaceCourierResponses];
+
+export type ReleaseJobData = {
+    body?: never;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: never;
+    url: '/orders/{orderId}/release';
+};
+
+export type ReleaseJobErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ReleaseJobError = ReleaseJobErrors[keyof ReleaseJobErrors];
+
+export type ReleaseJobResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ReleaseJobResponse = ReleaseJobResponses[keyof ReleaseJobResponses];
 
 export type GetEarningsData = {
     body?: never;

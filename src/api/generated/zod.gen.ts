@@ -4,6 +4,19 @@
 import * as z from 'zod';
 
 /**
+ * Actor
+ *
+ * The capacity in which someone acts on an order.
+ */
+export const zActor = z.enum([
+    'customer',
+    'restaurant',
+    'driver',
+    'admin',
+    'system'
+]);
+
+/**
  * AddressCreate
  */
 export const zAddressCreate = z.object({
@@ -28,6 +41,18 @@ export const zAddressRead = z.object({
     details: z.string(),
     instructions: z.string(),
     isDefault: z.boolean()
+});
+
+/**
+ * AddressSnapshot
+ */
+export const zAddressSnapshot = z.object({
+    label: z.string(),
+    text: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    details: z.string(),
+    instructions: z.string()
 });
 
 /**
@@ -176,11 +201,49 @@ export const zCounterPaymentList = z.object({
 });
 
 /**
+ * CourierPosition
+ */
+export const zCourierPosition = z.object({
+    lat: z.number(),
+    lng: z.number(),
+    heading: z.number().nullable(),
+    at: z.iso.datetime({ offset: true }),
+    receivedAt: z.iso.datetime({ offset: true })
+});
+
+/**
  * DeliveryEta
  */
 export const zDeliveryEta = z.object({
     minMinutes: z.int(),
     maxMinutes: z.int()
+});
+
+/**
+ * DispatchMode
+ */
+export const zDispatchMode = z.enum([
+    'platform',
+    'self',
+    'none'
+]);
+
+/**
+ * DisplayedOrders
+ */
+export const zDisplayedOrders = z.object({
+    orderIds: z.array(z.uuid()).max(500)
+});
+
+/**
+ * DropArea
+ *
+ * The neighbourhood and a rounded pin, for those who may not see the exact address.
+ */
+export const zDropArea = z.object({
+    text: z.string(),
+    lat: z.number(),
+    lng: z.number()
 });
 
 /**
@@ -275,6 +338,16 @@ export const zErrorBody = z.object({
     code: zErrorCode,
     message: z.string(),
     details: z.record(z.string(), z.unknown()).nullish()
+});
+
+/**
+ * Eta
+ *
+ * A range before pickup. Both ends are equal afterwards.
+ */
+export const zEta = z.object({
+    earliestAt: z.iso.datetime({ offset: true }),
+    latestAt: z.iso.datetime({ offset: true })
 });
 
 /**
@@ -432,6 +505,17 @@ export const zMenuSortOrder = z.object({
 });
 
 /**
+ * OfflineReason
+ *
+ * Why the server put a courier offline.
+ */
+export const zOfflineReason = z.enum([
+    'offers_expired',
+    'position_stale',
+    'suspended'
+]);
+
+/**
  * OpenStatus
  */
 export const zOpenStatus = z.enum([
@@ -485,9 +569,134 @@ export const zOpeningStep = z.enum([
 ]);
 
 /**
+ * OrderAction
+ */
+export const zOrderAction = z.enum([
+    'accept',
+    'reject',
+    'start_preparing',
+    'mark_ready',
+    'mark_picked_up',
+    'mark_delivered',
+    'mark_collected',
+    'cancel',
+    'extend_prep_time',
+    'use_own_driver',
+    'use_platform_courier',
+    'wait_for_courier',
+    'replace_courier',
+    'release',
+    'reassign'
+]);
+
+/**
+ * OrderContact
+ */
+export const zOrderContact = z.object({
+    name: z.string(),
+    phone: z.string().nullable()
+});
+
+/**
+ * OrderDispatchUpdate
+ */
+export const zOrderDispatchUpdate = z.object({
+    dispatch: z.enum(['platform', 'self']),
+    driverId: z.uuid().nullish()
+});
+
+/**
+ * OrderLineCreate
+ */
+export const zOrderLineCreate = z.object({
+    itemId: z.uuid(),
+    qty: z.int().gte(1).lte(20),
+    options: z.array(z.string().min(1).max(80)).max(50).optional().default([]),
+    note: z.string().max(200).nullish(),
+    expectedLinePriceMad: z.number().gte(0)
+});
+
+/**
+ * OrderLineRead
+ */
+export const zOrderLineRead = z.object({
+    itemId: z.uuid(),
+    name: z.string(),
+    qty: z.int(),
+    options: z.array(z.string()),
+    unitPriceMad: z.number().gte(0),
+    linePriceMad: z.number().gte(0),
+    note: z.string(),
+    thumbnailUrl: z.string().nullable()
+});
+
+/**
+ * OrderListState
+ */
+export const zOrderListState = z.enum(['active', 'past']);
+
+/**
  * OrderMode
  */
 export const zOrderMode = z.enum(['delivery', 'pickup']);
+
+/**
+ * OrderCreate
+ */
+export const zOrderCreate = z.object({
+    restaurantId: z.uuid(),
+    mode: zOrderMode,
+    addressId: z.uuid().nullish(),
+    cashChangeForMad: z.number().gte(0).nullish(),
+    expectedDeliveryFeeMad: z.number().gte(0),
+    lines: z.array(zOrderLineCreate).min(1).max(50)
+});
+
+/**
+ * OrderRestaurant
+ */
+export const zOrderRestaurant = z.object({
+    name: z.string(),
+    phone: z.string().nullable(),
+    addressText: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    thumbnailUrl: z.string().nullable()
+});
+
+/**
+ * JobOfferRead
+ */
+export const zJobOfferRead = z.object({
+    id: z.uuid(),
+    orderId: z.uuid(),
+    createdAt: z.iso.datetime({ offset: true }),
+    expiresAt: z.iso.datetime({ offset: true }),
+    restaurant: zOrderRestaurant,
+    dropArea: zDropArea.nullable(),
+    readyDueAt: z.iso.datetime({ offset: true }).nullable(),
+    isReady: z.boolean(),
+    pickupDistanceKm: z.number(),
+    dropDistanceKm: z.number(),
+    feeMad: z.number().gte(0),
+    totalMad: z.number().gte(0),
+    cashChangeForMad: z.number().gte(0).nullable()
+});
+
+/**
+ * OrderStatus
+ */
+export const zOrderStatus = z.enum([
+    'placed',
+    'accepted',
+    'preparing',
+    'ready',
+    'picked_up',
+    'delivered',
+    'collected',
+    'rejected',
+    'cancelled'
+]);
 
 /**
  * PaymentCreate
@@ -542,6 +751,72 @@ export const zPinUpdate = z.object({
     lat: z.number().gte(-90).lte(90),
     lng: z.number().gte(-180).lte(180),
     addressText: z.string().min(1).max(200).nullish()
+});
+
+/**
+ * Ping
+ */
+export const zPing = z.object({
+    lat: z.number().gte(-90).lte(90),
+    lng: z.number().gte(-180).lte(180),
+    heading: z.number().nullish(),
+    at: z.iso.datetime({ offset: true })
+});
+
+/**
+ * PingBatch
+ */
+export const zPingBatch = z.object({
+    pings: z.array(zPing).max(100),
+    clockOffsetMs: z.number().gte(-3153600000000).lte(3153600000000).optional().default(0)
+});
+
+/**
+ * PingResponse
+ *
+ * The native tracker runs the commands under this key, also while the app is suspended.
+ */
+export const zPingResponse = z.object({
+    background_geolocation: z.array(z.array(z.literal('stop')))
+});
+
+/**
+ * Position
+ */
+export const zPosition = z.object({
+    lat: z.number().gte(-90).lte(90),
+    lng: z.number().gte(-180).lte(180)
+});
+
+/**
+ * ReasonCode
+ *
+ * Why an order was rejected or cancelled. The app translates the code.
+ */
+export const zReasonCode = z.enum([
+    'item_sold_out',
+    'too_busy',
+    'closing',
+    'no_courier',
+    'not_collected',
+    'customer_absent',
+    'customer_refused',
+    'accept_timeout',
+    'other'
+]);
+
+/**
+ * OrderStatusUpdate
+ */
+export const zOrderStatusUpdate = z.object({
+    status: zOrderStatus,
+    prepMin: z.int().gte(5).lte(120).nullish(),
+    dispatch: zDispatchMode.nullish(),
+    driverId: z.uuid().nullish(),
+    reasonCode: zReasonCode.nullish(),
+    reason: z.string().max(200).nullish(),
+    soldOutItemIds: z.array(z.uuid()).max(50).nullish(),
+    isCashCollected: z.boolean().nullish()
 });
 
 /**
@@ -731,6 +1006,82 @@ export const zStatementPage = z.object({
 });
 
 /**
+ * StatusChange
+ */
+export const zStatusChange = z.object({
+    status: zOrderStatus,
+    at: z.iso.datetime({ offset: true })
+});
+
+/**
+ * OrderRead
+ */
+export const zOrderRead = z.object({
+    id: z.uuid(),
+    number: z.int(),
+    version: z.int(),
+    capacity: zActor,
+    allowedActions: z.array(zOrderAction),
+    mode: zOrderMode,
+    status: zOrderStatus,
+    statusHistory: z.array(zStatusChange),
+    isActive: z.boolean(),
+    restaurantId: z.uuid(),
+    restaurant: zOrderRestaurant,
+    customer: zOrderContact.nullable(),
+    addressSnapshot: zAddressSnapshot.nullable(),
+    dropArea: zDropArea.nullable(),
+    distanceKm: z.number().nullable(),
+    lines: z.array(zOrderLineRead),
+    subtotalMad: z.number().gte(0),
+    deliveryFeeMad: z.number().gte(0),
+    totalMad: z.number().gte(0),
+    cashChangeForMad: z.number().gte(0).nullable(),
+    changeDueMad: z.number().gte(0).nullable(),
+    createdAt: z.iso.datetime({ offset: true }),
+    updatedAt: z.iso.datetime({ offset: true }),
+    completedAt: z.iso.datetime({ offset: true }).nullable(),
+    acceptDeadlineAt: z.iso.datetime({ offset: true }).nullable(),
+    prepMin: z.int().nullable(),
+    readyDueAt: z.iso.datetime({ offset: true }).nullable(),
+    eta: zEta.nullable(),
+    reasonCode: zReasonCode.nullable(),
+    rejectReason: z.string().nullable(),
+    cancelReason: z.string().nullable(),
+    cancelledBy: zActor.nullable(),
+    dispatch: zDispatchMode,
+    isLookingForCourier: z.boolean(),
+    hasNoCourierAlert: z.boolean(),
+    courierId: z.uuid().nullable(),
+    courier: zOrderContact.nullable(),
+    courierPosition: zCourierPosition.nullable(),
+    courierLastSeenAt: z.iso.datetime({ offset: true }).nullable(),
+    isLiveTrackingAvailable: z.boolean()
+});
+
+/**
+ * OrderList
+ */
+export const zOrderList = z.object({
+    items: z.array(zOrderRead)
+});
+
+/**
+ * OrderLookup
+ */
+export const zOrderLookup = z.object({
+    order: zOrderRead.nullable()
+});
+
+/**
+ * OrderPage
+ */
+export const zOrderPage = z.object({
+    items: z.array(zOrderRead),
+    nextCursor: z.string().nullable()
+});
+
+/**
  * TakingsMode
  */
 export const zTakingsMode = z.enum([
@@ -824,6 +1175,23 @@ export const zUserUpdate = z.object({
 });
 
 /**
+ * VehicleType
+ */
+export const zVehicleType = z.enum([
+    'bicycle',
+    'moped',
+    'car'
+]);
+
+/**
+ * CourierApplication
+ */
+export const zCourierApplication = z.object({
+    vehicleType: zVehicleType,
+    city: z.string().min(1).max(80)
+});
+
+/**
  * Verification
  *
  * The state of a restaurant's or a courier's application.
@@ -833,6 +1201,31 @@ export const zVerification = z.enum([
     'verified',
     'rejected'
 ]);
+
+/**
+ * CourierRead
+ */
+export const zCourierRead = z.object({
+    vehicleType: zVehicleType,
+    city: z.string(),
+    verification: zVerification,
+    rejectionReason: z.string().nullable(),
+    isSuspended: z.boolean(),
+    suspensionReason: z.string().nullable(),
+    online: z.boolean(),
+    offlineReason: zOfflineReason.nullable(),
+    position: zPosition.nullable(),
+    lastFixAt: z.iso.datetime({ offset: true }).nullable(),
+    offer: zJobOfferRead.nullable(),
+    activeOrderId: z.uuid().nullable()
+});
+
+/**
+ * CourierState
+ */
+export const zCourierState = z.object({
+    courier: zCourierRead.nullable()
+});
 
 /**
  * ZoneAssignment
@@ -972,17 +1365,6 @@ export const zConnectedEvent = z.object({
 });
 
 /**
- * CourierPosition
- */
-export const zCourierPosition = z.object({
-    lat: z.number(),
-    lng: z.number(),
-    heading: z.number().nullable(),
-    at: z.iso.datetime({ offset: true }),
-    receivedAt: z.iso.datetime({ offset: true })
-});
-
-/**
  * CourierPingEvent
  */
 export const zCourierPingEvent = z.object({
@@ -1024,21 +1406,6 @@ export const zOrderNewEvent = z.object({
     orderId: z.uuid(),
     restaurantId: z.uuid()
 });
-
-/**
- * OrderStatus
- */
-export const zOrderStatus = z.enum([
-    'placed',
-    'accepted',
-    'preparing',
-    'ready',
-    'picked_up',
-    'delivered',
-    'collected',
-    'rejected',
-    'cancelled'
-]);
 
 /**
  * OrderStatusEvent
@@ -1162,6 +1529,75 @@ export const zInvalidInputDetails = z.object({
  */
 export const zCodeIncorrectDetails = z.object({
     remainingAttempts: z.int()
+});
+
+/**
+ * LineChangeKind
+ */
+export const zLineChangeKind = z.enum([
+    'unavailable',
+    'option_removed',
+    'price_changed'
+]);
+
+/**
+ * PricedOption
+ */
+export const zPricedOption = z.object({
+    name: z.string(),
+    priceMad: z.number().gte(0)
+});
+
+/**
+ * CurrentLine
+ *
+ * A basket line as the menu prices it now.
+ */
+export const zCurrentLine = z.object({
+    name: z.string(),
+    unitPriceMad: z.number().gte(0),
+    options: z.array(zPricedOption),
+    linePriceMad: z.number().gte(0)
+});
+
+/**
+ * LineChange
+ */
+export const zLineChange = z.object({
+    lineIndex: z.int(),
+    itemId: z.uuid(),
+    kind: zLineChangeKind,
+    expectedLinePriceMad: z.number().gte(0),
+    removedOptions: z.array(z.string()),
+    current: zCurrentLine.nullable()
+});
+
+/**
+ * BasketChangedDetails
+ *
+ * The changed lines, and the totals of the basket once every change is applied.
+ */
+export const zBasketChangedDetails = z.object({
+    lines: z.array(zLineChange),
+    expectedDeliveryFeeMad: z.number().gte(0),
+    deliveryFeeMad: z.number().gte(0),
+    subtotalMad: z.number().gte(0),
+    totalMad: z.number().gte(0)
+});
+
+/**
+ * BelowMinimumOrderDetails
+ */
+export const zBelowMinimumOrderDetails = z.object({
+    minOrderMad: z.number().gte(0),
+    subtotalMad: z.number().gte(0)
+});
+
+/**
+ * OutsideDeliveryAreaDetails
+ */
+export const zOutsideDeliveryAreaDetails = z.object({
+    pickupEnabled: z.boolean()
 });
 
 /**
@@ -1365,6 +1801,116 @@ export const zUpdateMenuItemResponse = zMenuItemRead;
  * Successful Response
  */
 export const zUploadPhotoResponse = zUploadedPhoto;
+
+/**
+ * Successful Response
+ */
+export const zListOrdersResponse = zOrderPage;
+
+/**
+ * Successful Response
+ */
+export const zCreateOrderResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zLookUpOrderResponse = zOrderLookup;
+
+/**
+ * Successful Response
+ */
+export const zGetOrderResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zListActiveDeliveriesResponse = zOrderList;
+
+/**
+ * Successful Response
+ */
+export const zListBoardOrdersResponse = zOrderList;
+
+/**
+ * Successful Response
+ */
+export const zListOrderHistoryResponse = zOrderPage;
+
+/**
+ * Successful Response
+ */
+export const zMarkOrdersDisplayedResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zGetCourierStateResponse = zCourierState;
+
+/**
+ * Successful Response
+ */
+export const zSubmitCourierApplicationResponse = zCourierState;
+
+/**
+ * Successful Response
+ */
+export const zUpdateCourierPositionResponse = zCourierState;
+
+/**
+ * Successful Response
+ */
+export const zUploadPingsResponse = zPingResponse;
+
+/**
+ * Successful Response
+ */
+export const zSetCourierOnlineResponse = zCourierState;
+
+/**
+ * Successful Response
+ */
+export const zSetCourierOfflineResponse = zCourierState;
+
+/**
+ * Successful Response
+ */
+export const zAcceptJobOfferResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zDeclineJobOfferResponse = zCourierState;
+
+/**
+ * Successful Response
+ */
+export const zUpdateOrderStatusResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zExtendPrepTimeResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zUpdateOrderDispatchResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zWaitForCourierResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zReplaceCourierResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zReleaseJobResponse = z.void();
 
 /**
  * Successful Response
