@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet, ListCard, ListRow } from '../../components';
+import { useSignOut } from './accountMutations';
+
+export function SessionCard() {
+  const { t } = useTranslation('account');
+  const signOut = useSignOut();
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="logout"
+          tone="neutral"
+          title={t('signOut.action')}
+          hasChevron={false}
+          onPress={() => setOpenSheet('signOut')}
+        />
+      </ListCard>
+      <ConfirmSheet
+        isOpen={openSheet === 'signOut'}
+        onClose={closeSheet}
+        title={t('signOut.title')}
+        message={t('signOut.message')}
+        confirmLabel={t('signOut.action')}
+        isLoading={signOut.isPending}
+        onConfirm={() => signOut.mutate()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import type { ApiError } from '../../api/ApiError';
+import { callApi } from '../../api/callApi';
+import { signOutUser, updateCurrentUser, type UserRead } from '../../api/generated';
+import { useServices } from '../../services/ServicesContext';
+import { END_SESSION_MUTATION_KEY, endSession } from '../session/sessionLifecycle';
+import { setUser } from '../session/sessionStore';
+
+const SIGN_OUT_TIMEOUT_MS = 4000;
+
+export function useUpdateName(): UseMutationResult<UserRead, ApiError, string> {
+  return useMutation({
+    mutationFn: name => callApi(updateCurrentUser({ body: { name } })),
+    onSuccess: setUser,
+  });
+}
+
+/** Signs the phone out even when the server cannot be reached to revoke the token. */
+export function useSignOut(): UseMutationResult<void, ApiError, void> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationKey: END_SESSION_MUTATION_KEY,
+    mutationFn: () => callApi(signOutUser({ timeout: SIGN_OUT_TIMEOUT_MS })),
+    onSettled: () => endSession(services, queryClient),
+  });
+}

@@ -1,0 +1,7 @@
+export type AdminTabParamList = {
+  Verifications: undefined;
+  AdminOrders: undefined;
+  Zones: undefined;
+};
+
+export type AdminParamList = {};

@@ -1,0 +1,3 @@
+export type CourierTabParamList = { Jobs: undefined; Earnings: undefined };
+
+export type CourierParamList = {};

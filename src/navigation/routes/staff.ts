@@ -1,0 +1,3 @@
+export type StaffTabParamList = { Board: undefined; Menu: undefined; Settings: undefined };
+
+export type StaffParamList = {};

@@ -1,0 +1,19 @@
+import { PrivacyScreen } from '../features/account/PrivacyScreen';
+import { AlertsScreen } from '../features/alerts/AlertsScreen';
+import { SignInCodeScreen } from '../features/signIn/SignInCodeScreen';
+import { SignInScreen } from '../features/signIn/SignInScreen';
+import { Stack } from './navigators';
+
+/** Part of every role's stack. */
+export const sharedScreens = (
+  <>
+    <Stack.Screen
+      name="SignIn"
+      component={SignInScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+    <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+    <Stack.Screen name="Privacy" component={PrivacyScreen} />
+    <Stack.Screen name="Alerts" component={AlertsScreen} />
+  </>
+);

@@ -1,0 +1,5 @@
+export { replyWithError, replyWithFailure, replyWithHeaders } from './apiStub';
+export type { ApiStubs, StubbedRequest } from './apiStub';
+export { createId, createUser } from './factories';
+export { renderScreen, renderWithProviders } from './renderScreen';
+export { setAppState, TEST_TOKEN } from './testEnvironment';

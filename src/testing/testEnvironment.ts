@@ -1,0 +1,78 @@
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
+import { act, cleanup } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
+import type { Role, ServerEvent, UserRead } from '../api/generated';
+import { getWorkingRole, useAccountStore, useSessionStore } from '../features/session/sessionStore';
+import { resetPersistedStores } from '../services/persistedStore';
+import { type ApiStub, type ApiStubs, installApiStub } from './apiStub';
+
+export const TEST_TOKEN = 'test-token';
+
+export type EnvironmentOptions = {
+  /** Without it, the app starts for a guest. */
+  user?: UserRead;
+  /** Defaults to the user's working role. */
+  role?: Role;
+  phone?: Parameters<typeof createFakeServices>[0];
+  api?: ApiStubs;
+};
+
+export type TestEnvironment = {
+  api: ApiStub;
+  services: FakeServices;
+  emitEvent(event: ServerEvent): Promise<void>;
+};
+
+const appStateListeners = new Set<(appState: AppStateStatus) => void>();
+
+// React Query's garbage-collection timers would keep Jest running for 5 minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    (timer as { unref?(): void }).unref?.();
+    return timer;
+  },
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer),
+});
+
+beforeEach(() => {
+  Object.assign(AppState, { currentState: 'active' });
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => void appStateListeners.delete(listener) };
+  });
+});
+
+afterEach(async () => {
+  await cleanup();
+  focusManager.setFocused(undefined);
+  useSessionStore.setState(useSessionStore.getInitialState());
+  resetPersistedStores();
+  await AsyncStorage.clear();
+});
+
+export async function setAppState(appState: AppStateStatus): Promise<void> {
+  Object.assign(AppState, { currentState: appState });
+  await act(async () => appStateListeners.forEach(listener => listener(appState)));
+}
+
+/** Prepares the phone as an earlier launch would have left it, and the server's answers. */
+export function createTestEnvironment(options: EnvironmentOptions): TestEnvironment {
+  const { user, role } = options;
+  const services = createFakeServices({ token: user ? TEST_TOKEN : null, ...options.phone });
+  if (user) {
+    useAccountStore.setState({ user, activeRole: role ?? getWorkingRole(user) });
+  }
+  const stubs = { ...(user && { 'GET /users/me': user }), ...options.api };
+  return {
+    services,
+    api: installApiStub(stubs, () => services.phone.getState().isOnline),
+    emitEvent: event => act(async () => services.socketServer.sendEvent(event)),
+  };
+}
