@@ -20,6 +20,7 @@ from houma.orders.staff_router import router as staff_orders_router
 from houma.restaurants.router import router as restaurants_router
 from houma.restaurants.staff_router import router as restaurant_staff_router
 from houma.restaurants.team_router import router as team_router
+from houma.sockets.router import router as sockets_router
 from houma.users.router import router as users_router
 from houma.zones.suggestion_router import router as zone_suggestion_router
 
@@ -38,6 +39,7 @@ api_router = APIRouter(
 api_router.include_router(auth_router)
 api_router.include_router(users_router)
 api_router.include_router(addresses_router)
+api_router.include_router(sockets_router)
 api_router.include_router(health_router)
 
 # Restaurants and menus
