@@ -9,6 +9,7 @@ import { type ComponentType, useEffect, useState } from 'react';
 import type { Role } from '../api/generated';
 import { SheetProvider } from '../components';
 import { usePushNotifications } from '../features/alerts/usePushNotifications';
+import { useOrderEvents } from '../features/orders/useOrderEvents';
 import { useActiveRole, useSessionStore } from '../features/session/sessionStore';
 import { useDirection } from '../i18n';
 import { useServices } from '../services/ServicesContext';
@@ -71,6 +72,7 @@ export function RootNavigator() {
   const signOutCount = useSessionStore(state => state.signOutCount);
   useDeepLinks();
   usePushNotifications();
+  useOrderEvents();
 
   // The key discards the history at a role switch or a sign-out. Signing in keeps a guest's.
   return <RoleContainer key={`${role}-${signOutCount}`} role={role} />;

@@ -1,5 +1,6 @@
 export { replyWithError, replyWithFailure, replyWithHeaders } from './apiStub';
 export type { ApiStubs, StubbedRequest } from './apiStub';
 export { createId, createUser } from './factories';
+export { createOrderLine, createOrderRead } from './orderFactory';
 export { renderScreen, renderWithProviders } from './renderScreen';
 export { setAppState, TEST_TOKEN } from './testEnvironment';

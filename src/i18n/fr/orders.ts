@@ -1,1 +1,41 @@
-export const orders = {} as const;
+export const orders = {
+  title: 'Commande n°\u00A0{{number}}',
+  status: {
+    placed: 'Envoyée',
+    accepted: 'Acceptée',
+    preparing: 'En cuisine',
+    ready: 'Prête',
+    picked_up: 'En route',
+    delivered: 'Livrée',
+    collected: 'Retirée',
+    rejected: 'Refusée',
+    cancelled: 'Annulée',
+  },
+  reasons: {
+    item_sold_out: 'Un article est épuisé',
+    too_busy: 'Trop de commandes en cours',
+    closing: 'Le restaurant ferme',
+    no_courier: 'Aucun livreur disponible',
+    not_collected: 'Commande non retirée',
+    customer_absent: 'Client absent',
+    customer_refused: 'Le client a refusé la commande',
+    accept_timeout: 'Le restaurant n’a pas répondu à temps',
+    other: 'Autre motif',
+  },
+  rejectedByRestaurant: 'Refusée par le restaurant.',
+  cancelledBy: {
+    self: 'Vous avez annulé cette commande.',
+    customer: 'Annulée par le client.',
+    restaurant: 'Annulée par le restaurant.',
+    driver: 'Annulée par le livreur.',
+    admin: 'Annulée par l’équipe Houma.',
+    system: 'Annulée automatiquement.',
+  },
+  reasonSheet: {
+    reason: 'Motif',
+    details: 'Précision (facultatif)',
+    hint: 'Le client verra ce message.',
+    codeRequired: 'Choisissez un motif.',
+    textRequired: 'Indiquez le motif.',
+  },
+} as const;
