@@ -33,6 +33,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
         sa.Column(
             "roles",
             postgresql.ARRAY(
@@ -47,6 +48,16 @@ def upgrade() -> None:
         sa.CheckConstraint("phone ~ '^\\+212[67][0-9]{8}$'", name=op.f("ck_users_phone_format")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_index(
+        op.f("ix_users_name_search_vector"),
+        "users",
+        ["name_search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_users_roles"), "users", ["roles"], unique=False, postgresql_using="gin"
     )
     op.create_table(
         "zones",
