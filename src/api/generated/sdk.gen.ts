@@ -3,8 +3,8 @@
 
 import { type Client, type ClientMeta, formDataBodySerializer, type Options as Options2, type RequestResult, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptJobOfferData, AcceptJobOfferErrors, AcceptJobOfferResponses, AdjustCashBalanceData, AdjustCashBalanceErrors, AdjustCashBalanceResponses, ApproveRestaurantData, ApproveRestaurantErrors, ApproveRestaurantResponses, CancelInvitationData, CancelInvitationErrors, CancelInvitationResponses, ChangeRestaurantZoneData, ChangeRestaurantZoneErrors, ChangeRestaurantZoneResponses, CheckConnectivityData, CheckConnectivityErrors, CheckConnectivityResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateMenuCategoryData, CreateMenuCategoryErrors, CreateMenuCategoryResponses, CreateMenuItemData, CreateMenuItemErrors, CreateMenuItemResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreateZoneData, CreateZoneErrors, CreateZoneResponses, DeclineInvitationData, DeclineInvitationErrors, DeclineInvitationResponses, DeclineJobOfferData, DeclineJobOfferErrors, DeclineJobOfferResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteMenuCategoryData, DeleteMenuCategoryErrors, DeleteMenuCategoryResponses, DeleteMenuItemData, DeleteMenuItemErrors, DeleteMenuItemResponses, DeleteZoneData, DeleteZoneErrors, DeleteZoneResponses, ExtendPrepTimeData, ExtendPrepTimeErrors, ExtendPrepTimeResponses, GetAddressData, GetAddressErrors, GetAddressResponses, GetAdminRestaurantData, GetAdminRestaurantErrors, GetAdminRestaurantResponses, GetCourierStateData, GetCourierStateErrors, GetCourierStatementData, GetCourierStatementErrors, GetCourierStatementResponses, GetCourierStateResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetEarningsData, GetEarningsErrors, GetEarningsResponses, GetEditableMenuData, GetEditableMenuErrors, GetEditableMenuResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetMenuData, GetMenuErrors, GetMenuResponses, GetMyRestaurantData, GetMyRestaurantErrors, GetMyRestaurantResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetRestaurantData, GetRestaurantErrors, GetRestaurantResponses, GetRestaurantStatementData, GetRestaurantStatementErrors, GetRestaurantStatementResponses, GetTakingsData, GetTakingsErrors, GetTakingsResponses, GetTeamData, GetTeamErrors, GetTeamResponses, GetZoneSuggestionData, GetZoneSuggestionErrors, GetZoneSuggestionResponses, InviteTeamMemberData, InviteTeamMemberErrors, InviteTeamMemberResponses, ListActiveDeliveriesData, ListActiveDeliveriesErrors, ListActiveDeliveriesResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListAdminCourierStatementsData, ListAdminCourierStatementsErrors, ListAdminCourierStatementsResponses, ListAdminPaymentsData, ListAdminPaymentsErrors, ListAdminPaymentsResponses, ListAdminRestaurantStatementsData, ListAdminRestaurantStatementsErrors, ListAdminRestaurantStatementsResponses, ListAdminZonesData, ListAdminZonesErrors, ListAdminZonesResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBoardOrdersData, ListBoardOrdersErrors, ListBoardOrdersResponses, ListCounterPaymentsData, ListCounterPaymentsErrors, ListCounterPaymentsResponses, ListCourierJobsData, ListCourierJobsErrors, ListCourierJobsResponses, ListCourierPaymentsData, ListCourierPaymentsErrors, ListCourierPaymentsResponses, ListCourierStatementsData, ListCourierStatementsErrors, ListCourierStatementsResponses, ListOrderHistoryData, ListOrderHistoryErrors, ListOrderHistoryResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListRestaurantApplicationsData, ListRestaurantApplicationsErrors, ListRestaurantApplicationsResponses, ListRestaurantPaymentsData, ListRestaurantPaymentsErrors, ListRestaurantPaymentsResponses, ListRestaurantsData, ListRestaurantsErrors, ListRestaurantsResponses, ListRestaurantStatementsData, ListRestaurantStatementsErrors, ListRestaurantStatementsResponses, LookUpOrderData, LookUpOrderErrors, LookUpOrderResponses, MarkOrdersDisplayedData, MarkOrdersDisplayedErrors, MarkOrdersDisplayedResponses, MoveRestaurantPinData, MoveRestaurantPinErrors, MoveRestaurantPinResponses, PauseRestaurantData, PauseRestaurantErrors, PauseRestaurantResponses, RecordCounterPaymentData, RecordCounterPaymentErrors, RecordCounterPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RecordRefundData, RecordRefundErrors, RecordRefundResponses, RejectRestaurantData, RejectRestaurantErrors, RejectRestaurantResponses, ReleaseJobData, ReleaseJobErrors, ReleaseJobResponses, RemoveTeamMemberData, RemoveTeamMemberErrors, RemoveTeamMemberResponses, RenameMenuCategoryData, RenameMenuCategoryErrors, RenameMenuCategoryResponses, ReorderMenuCategoriesData, ReorderMenuCategoriesErrors, ReorderMenuCategoriesResponses, ReorderMenuItemsData, ReorderMenuItemsErrors, ReorderMenuItemsResponses, ReplaceCourierData, ReplaceCourierErrors, ReplaceCourierResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, RestoreRestaurantData, RestoreRestaurantErrors, RestoreRestaurantResponses, ResubmitRestaurantApplicationData, ResubmitRestaurantApplicationErrors, ResubmitRestaurantApplicationResponses, ResumeRestaurantData, ResumeRestaurantErrors, ResumeRestaurantResponses, SendTestAlertData, SendTestAlertErrors, SendTestAlertResponses, SetCourierOfflineData, SetCourierOfflineErrors, SetCourierOfflineResponses, SetCourierOnlineData, SetCourierOnlineErrors, SetCourierOnlineResponses, SignOutUserData, SignOutUserErrors, SignOutUserResponses, SubmitCourierApplicationData, SubmitCourierApplicationErrors, SubmitCourierApplicationResponses, SubmitRestaurantApplicationData, SubmitRestaurantApplicationErrors, SubmitRestaurantApplicationResponses, SuspendRestaurantData, SuspendRestaurantErrors, SuspendRestaurantResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateCourierPositionData, UpdateCourierPositionErrors, UpdateCourierPositionResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateMenuItemData, UpdateMenuItemErrors, UpdateMenuItemResponses, UpdateOrderDispatchData, UpdateOrderDispatchErrors, UpdateOrderDispatchResponses, UpdateOrderStatusData, UpdateOrderStatusErrors, UpdateOrderStatusResponses, UpdateRestaurantSettingsData, UpdateRestaurantSettingsErrors, UpdateRestaurantSettingsResponses, UpdateTeamMemberData, UpdateTeamMemberErrors, UpdateTeamMemberResponses, UpdateZoneData, UpdateZoneErrors, UpdateZoneResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, UploadPingsData, UploadPingsErrors, UploadPingsResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses, WaitForCourierData, WaitForCourierErrors, WaitForCourierResponses } from './types.gen';
-import { zAcceptInvitationResponse, zAcceptJobOfferResponse, zAdjustCashBalanceResponse, zApproveRestaurantResponse, zCancelInvitationResponse, zChangeRestaurantZoneResponse, zCheckConnectivityResponse, zCreateAddressResponse, zCreateMenuCategoryResponse, zCreateMenuItemResponse, zCreateOrderResponse, zCreateZoneResponse, zDeclineInvitationResponse, zDeclineJobOfferResponse, zDeleteAddressResponse, zDeleteMenuCategoryResponse, zDeleteMenuItemResponse, zDeleteZoneResponse, zExtendPrepTimeResponse, zGetAddressResponse, zGetAdminRestaurantResponse, zGetCourierStatementResponse, zGetCourierStateResponse, zGetCurrentUserResponse, zGetEarningsResponse, zGetEditableMenuResponse, zGetHealthResponse, zGetMenuResponse, zGetMyRestaurantResponse, zGetOrderResponse, zGetRestaurantResponse, zGetRestaurantStatementResponse, zGetTakingsResponse, zGetTeamResponse, zGetZoneSuggestionResponse, zInviteTeamMemberResponse, zListActiveDeliveriesResponse, zListAddressesResponse, zListAdminCourierStatementsResponse, zListAdminPaymentsResponse, zListAdminRestaurantStatementsResponse, zListAdminZonesResponse, zListAuditEntriesResponse, zListBoardOrdersResponse, zListCounterPaymentsResponse, zListCourierJobsResponse, zListCourierPaymentsResponse, zListCourierStatementsResponse, zListOrderHistoryResponse, zListOrdersResponse, zListRestaurantApplicationsResponse, zListRestaurantPaymentsResponse, zListRestaurantsResponse, zListRestaurantStatementsResponse, zLookUpOrderResponse, zMarkOrdersDisplayedResponse, zMoveRestaurantPinResponse, zPauseRestaurantResponse, zRecordCounterPaymentResponse, zRecordPaymentResponse, zRecordRefundResponse, zRejectRestaurantResponse, zReleaseJobResponse, zRemoveTeamMemberResponse, zRenameMenuCategoryResponse, zReorderMenuCategoriesResponse, zReorderMenuItemsResponse, zReplaceCourierResponse, zRequestSignInCodeResponse, zRestoreRestaurantResponse, zResubmitRestaurantApplicationResponse, zResumeRestaurantResponse, zSendTestAlertResponse, zSetCourierOfflineResponse, zSetCourierOnlineResponse, zSignOutUserResponse, zSubmitCourierApplicationResponse, zSubmitRestaurantApplicationResponse, zSuspendRestaurantResponse, zUpdateAddressResponse, zUpdateCourierPositionResponse, zUpdateCurrentUserResponse, zUpdateMenuItemResponse, zUpdateOrderDispatchResponse, zUpdateOrderStatusResponse, zUpdateRestaurantSettingsResponse, zUpdateTeamMemberResponse, zUpdateZoneResponse, zUploadPhotoResponse, zUploadPingsResponse, zVerifySignInCodeResponse, zWaitForCourierResponse } from './zod.gen';
+import type { AcceptInvitationData, AcceptInvitationErrors, AcceptInvitationResponses, AcceptJobOfferData, AcceptJobOfferErrors, AcceptJobOfferResponses, AdjustCashBalanceData, AdjustCashBalanceErrors, AdjustCashBalanceResponses, ApproveCourierData, ApproveCourierErrors, ApproveCourierResponses, ApproveRestaurantData, ApproveRestaurantErrors, ApproveRestaurantResponses, BanUserData, BanUserErrors, BanUserResponses, CancelAdminOrderData, CancelAdminOrderErrors, CancelAdminOrderResponses, CancelInvitationData, CancelInvitationErrors, CancelInvitationResponses, ChangeRestaurantZoneData, ChangeRestaurantZoneErrors, ChangeRestaurantZoneResponses, CheckConnectivityData, CheckConnectivityErrors, CheckConnectivityResponses, ConfirmAdminDeliveryData, ConfirmAdminDeliveryErrors, ConfirmAdminDeliveryResponses, CreateAddressData, CreateAddressErrors, CreateAddressResponses, CreateMenuCategoryData, CreateMenuCategoryErrors, CreateMenuCategoryResponses, CreateMenuItemData, CreateMenuItemErrors, CreateMenuItemResponses, CreateOrderData, CreateOrderErrors, CreateOrderResponses, CreateZoneData, CreateZoneErrors, CreateZoneResponses, DeclineInvitationData, DeclineInvitationErrors, DeclineInvitationResponses, DeclineJobOfferData, DeclineJobOfferErrors, DeclineJobOfferResponses, DeleteAddressData, DeleteAddressErrors, DeleteAddressResponses, DeleteCurrentUserData, DeleteCurrentUserErrors, DeleteCurrentUserResponses, DeleteMenuCategoryData, DeleteMenuCategoryErrors, DeleteMenuCategoryResponses, DeleteMenuItemData, DeleteMenuItemErrors, DeleteMenuItemResponses, DeleteZoneData, DeleteZoneErrors, DeleteZoneResponses, ExtendPrepTimeData, ExtendPrepTimeErrors, ExtendPrepTimeResponses, GetAddressData, GetAddressErrors, GetAddressResponses, GetAdminOrderData, GetAdminOrderErrors, GetAdminOrderResponses, GetAdminOverviewData, GetAdminOverviewErrors, GetAdminOverviewResponses, GetAdminRestaurantData, GetAdminRestaurantErrors, GetAdminRestaurantResponses, GetAdminUserData, GetAdminUserErrors, GetAdminUserResponses, GetCourierStateData, GetCourierStateErrors, GetCourierStatementData, GetCourierStatementErrors, GetCourierStatementResponses, GetCourierStateResponses, GetCurrentUserData, GetCurrentUserErrors, GetCurrentUserResponses, GetEarningsData, GetEarningsErrors, GetEarningsResponses, GetEditableMenuData, GetEditableMenuErrors, GetEditableMenuResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetMenuData, GetMenuErrors, GetMenuResponses, GetMyRestaurantData, GetMyRestaurantErrors, GetMyRestaurantResponses, GetOrderData, GetOrderErrors, GetOrderResponses, GetRestaurantData, GetRestaurantErrors, GetRestaurantResponses, GetRestaurantStatementData, GetRestaurantStatementErrors, GetRestaurantStatementResponses, GetTakingsData, GetTakingsErrors, GetTakingsResponses, GetTeamData, GetTeamErrors, GetTeamResponses, GetZoneSuggestionData, GetZoneSuggestionErrors, GetZoneSuggestionResponses, InviteTeamMemberData, InviteTeamMemberErrors, InviteTeamMemberResponses, ListActiveDeliveriesData, ListActiveDeliveriesErrors, ListActiveDeliveriesResponses, ListAddressesData, ListAddressesErrors, ListAddressesResponses, ListAdminCourierStatementsData, ListAdminCourierStatementsErrors, ListAdminCourierStatementsResponses, ListAdminPaymentsData, ListAdminPaymentsErrors, ListAdminPaymentsResponses, ListAdminRestaurantStatementsData, ListAdminRestaurantStatementsErrors, ListAdminRestaurantStatementsResponses, ListAdminZonesData, ListAdminZonesErrors, ListAdminZonesResponses, ListAttentionOrdersData, ListAttentionOrdersErrors, ListAttentionOrdersResponses, ListAuditEntriesData, ListAuditEntriesErrors, ListAuditEntriesResponses, ListBoardOrdersData, ListBoardOrdersErrors, ListBoardOrdersResponses, ListCounterPaymentsData, ListCounterPaymentsErrors, ListCounterPaymentsResponses, ListCourierApplicationsData, ListCourierApplicationsErrors, ListCourierApplicationsResponses, ListCourierJobsData, ListCourierJobsErrors, ListCourierJobsResponses, ListCourierPaymentsData, ListCourierPaymentsErrors, ListCourierPaymentsResponses, ListCourierStatementsData, ListCourierStatementsErrors, ListCourierStatementsResponses, ListOrderHistoryData, ListOrderHistoryErrors, ListOrderHistoryResponses, ListOrdersData, ListOrdersErrors, ListOrdersResponses, ListRestaurantApplicationsData, ListRestaurantApplicationsErrors, ListRestaurantApplicationsResponses, ListRestaurantPaymentsData, ListRestaurantPaymentsErrors, ListRestaurantPaymentsResponses, ListRestaurantsData, ListRestaurantsErrors, ListRestaurantsResponses, ListRestaurantStatementsData, ListRestaurantStatementsErrors, ListRestaurantStatementsResponses, LookUpOrderData, LookUpOrderErrors, LookUpOrderResponses, MarkOrdersDisplayedData, MarkOrdersDisplayedErrors, MarkOrdersDisplayedResponses, MoveRestaurantPinData, MoveRestaurantPinErrors, MoveRestaurantPinResponses, PauseRestaurantData, PauseRestaurantErrors, PauseRestaurantResponses, ReassignAdminOrderData, ReassignAdminOrderErrors, ReassignAdminOrderResponses, RecordCounterPaymentData, RecordCounterPaymentErrors, RecordCounterPaymentResponses, RecordPaymentData, RecordPaymentErrors, RecordPaymentResponses, RecordRefundData, RecordRefundErrors, RecordRefundResponses, RejectCourierData, RejectCourierErrors, RejectCourierResponses, RejectRestaurantData, RejectRestaurantErrors, RejectRestaurantResponses, ReleaseJobData, ReleaseJobErrors, ReleaseJobResponses, RemoveTeamMemberData, RemoveTeamMemberErrors, RemoveTeamMemberResponses, RenameMenuCategoryData, RenameMenuCategoryErrors, RenameMenuCategoryResponses, ReorderMenuCategoriesData, ReorderMenuCategoriesErrors, ReorderMenuCategoriesResponses, ReorderMenuItemsData, ReorderMenuItemsErrors, ReorderMenuItemsResponses, ReplaceCourierData, ReplaceCourierErrors, ReplaceCourierResponses, RequestSignInCodeData, RequestSignInCodeErrors, RequestSignInCodeResponses, RestoreCourierData, RestoreCourierErrors, RestoreCourierResponses, RestoreRestaurantData, RestoreRestaurantErrors, RestoreRestaurantResponses, ResubmitRestaurantApplicationData, ResubmitRestaurantApplicationErrors, ResubmitRestaurantApplicationResponses, ResumeRestaurantData, ResumeRestaurantErrors, ResumeRestaurantResponses, SearchAccountsData, SearchAccountsErrors, SearchAccountsResponses, SendTestAlertData, SendTestAlertErrors, SendTestAlertResponses, SetCourierOfflineData, SetCourierOfflineErrors, SetCourierOfflineResponses, SetCourierOnlineData, SetCourierOnlineErrors, SetCourierOnlineResponses, SignOutUserData, SignOutUserErrors, SignOutUserResponses, SubmitCourierApplicationData, SubmitCourierApplicationErrors, SubmitCourierApplicationResponses, SubmitRestaurantApplicationData, SubmitRestaurantApplicationErrors, SubmitRestaurantApplicationResponses, SuspendCourierData, SuspendCourierErrors, SuspendCourierResponses, SuspendRestaurantData, SuspendRestaurantErrors, SuspendRestaurantResponses, UnbanUserData, UnbanUserErrors, UnbanUserResponses, UpdateAddressData, UpdateAddressErrors, UpdateAddressResponses, UpdateCourierPositionData, UpdateCourierPositionErrors, UpdateCourierPositionResponses, UpdateCurrentUserData, UpdateCurrentUserErrors, UpdateCurrentUserResponses, UpdateMenuItemData, UpdateMenuItemErrors, UpdateMenuItemResponses, UpdateOrderDispatchData, UpdateOrderDispatchErrors, UpdateOrderDispatchResponses, UpdateOrderStatusData, UpdateOrderStatusErrors, UpdateOrderStatusResponses, UpdateRestaurantSettingsData, UpdateRestaurantSettingsErrors, UpdateRestaurantSettingsResponses, UpdateTeamMemberData, UpdateTeamMemberErrors, UpdateTeamMemberResponses, UpdateZoneData, UpdateZoneErrors, UpdateZoneResponses, UploadPhotoData, UploadPhotoErrors, UploadPhotoResponses, UploadPingsData, UploadPingsErrors, UploadPingsResponses, VerifySignInCodeData, VerifySignInCodeErrors, VerifySignInCodeResponses, WaitForCourierData, WaitForCourierErrors, WaitForCourierResponses } from './types.gen';
+import { zAcceptInvitationResponse, zAcceptJobOfferResponse, zAdjustCashBalanceResponse, zApproveCourierResponse, zApproveRestaurantResponse, zBanUserResponse, zCancelAdminOrderResponse, zCancelInvitationResponse, zChangeRestaurantZoneResponse, zCheckConnectivityResponse, zConfirmAdminDeliveryResponse, zCreateAddressResponse, zCreateMenuCategoryResponse, zCreateMenuItemResponse, zCreateOrderResponse, zCreateZoneResponse, zDeclineInvitationResponse, zDeclineJobOfferResponse, zDeleteAddressResponse, zDeleteCurrentUserResponse, zDeleteMenuCategoryResponse, zDeleteMenuItemResponse, zDeleteZoneResponse, zExtendPrepTimeResponse, zGetAddressResponse, zGetAdminOrderResponse, zGetAdminOverviewResponse, zGetAdminRestaurantResponse, zGetAdminUserResponse, zGetCourierStatementResponse, zGetCourierStateResponse, zGetCurrentUserResponse, zGetEarningsResponse, zGetEditableMenuResponse, zGetHealthResponse, zGetMenuResponse, zGetMyRestaurantResponse, zGetOrderResponse, zGetRestaurantResponse, zGetRestaurantStatementResponse, zGetTakingsResponse, zGetTeamResponse, zGetZoneSuggestionResponse, zInviteTeamMemberResponse, zListActiveDeliveriesResponse, zListAddressesResponse, zListAdminCourierStatementsResponse, zListAdminPaymentsResponse, zListAdminRestaurantStatementsResponse, zListAdminZonesResponse, zListAttentionOrdersResponse, zListAuditEntriesResponse, zListBoardOrdersResponse, zListCounterPaymentsResponse, zListCourierApplicationsResponse, zListCourierJobsResponse, zListCourierPaymentsResponse, zListCourierStatementsResponse, zListOrderHistoryResponse, zListOrdersResponse, zListRestaurantApplicationsResponse, zListRestaurantPaymentsResponse, zListRestaurantsResponse, zListRestaurantStatementsResponse, zLookUpOrderResponse, zMarkOrdersDisplayedResponse, zMoveRestaurantPinResponse, zPauseRestaurantResponse, zReassignAdminOrderResponse, zRecordCounterPaymentResponse, zRecordPaymentResponse, zRecordRefundResponse, zRejectCourierResponse, zRejectRestaurantResponse, zReleaseJobResponse, zRemoveTeamMemberResponse, zRenameMenuCategoryResponse, zReorderMenuCategoriesResponse, zReorderMenuItemsResponse, zReplaceCourierResponse, zRequestSignInCodeResponse, zRestoreCourierResponse, zRestoreRestaurantResponse, zResubmitRestaurantApplicationResponse, zResumeRestaurantResponse, zSearchAccountsResponse, zSendTestAlertResponse, zSetCourierOfflineResponse, zSetCourierOnlineResponse, zSignOutUserResponse, zSubmitCourierApplicationResponse, zSubmitRestaurantApplicationResponse, zSuspendCourierResponse, zSuspendRestaurantResponse, zUnbanUserResponse, zUpdateAddressResponse, zUpdateCourierPositionResponse, zUpdateCurrentUserResponse, zUpdateMenuItemResponse, zUpdateOrderDispatchResponse, zUpdateOrderStatusResponse, zUpdateRestaurantSettingsResponse, zUpdateTeamMemberResponse, zUpdateZoneResponse, zUploadPhotoResponse, zUploadPingsResponse, zVerifySignInCodeResponse, zWaitForCourierResponse } from './zod.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -59,6 +59,16 @@ export const signOutUser = <ThrowOnError extends boolean = true>(options?: Optio
     responseValidator: async (data) => await zSignOutUserResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/auth/sign-out',
+    ...options
+});
+
+/**
+ * Delete Current User
+ */
+export const deleteCurrentUser = <ThrowOnError extends boolean = true>(options?: Options<DeleteCurrentUserData, ThrowOnError>): RequestResult<DeleteCurrentUserResponses, DeleteCurrentUserErrors, ThrowOnError> => (options?.client ?? client).delete<DeleteCurrentUserResponses, DeleteCurrentUserErrors, ThrowOnError>({
+    responseValidator: async (data) => await zDeleteCurrentUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/users/me',
     ...options
 });
 
@@ -988,6 +998,184 @@ export const recordCounterPayment = <ThrowOnError extends boolean = true>(option
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * Get Admin Overview
+ */
+export const getAdminOverview = <ThrowOnError extends boolean = true>(options?: Options<GetAdminOverviewData, ThrowOnError>): RequestResult<GetAdminOverviewResponses, GetAdminOverviewErrors, ThrowOnError> => (options?.client ?? client).get<GetAdminOverviewResponses, GetAdminOverviewErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetAdminOverviewResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/overview',
+    ...options
+});
+
+/**
+ * Search Accounts
+ *
+ * Return up to 20 users and 20 restaurants. `hasMore` calls for a longer query.
+ */
+export const searchAccounts = <ThrowOnError extends boolean = true>(options: Options<SearchAccountsData, ThrowOnError>): RequestResult<SearchAccountsResponses, SearchAccountsErrors, ThrowOnError> => (options.client ?? client).get<SearchAccountsResponses, SearchAccountsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSearchAccountsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/search',
+    ...options
+});
+
+/**
+ * List Attention Orders
+ */
+export const listAttentionOrders = <ThrowOnError extends boolean = true>(options?: Options<ListAttentionOrdersData, ThrowOnError>): RequestResult<ListAttentionOrdersResponses, ListAttentionOrdersErrors, ThrowOnError> => (options?.client ?? client).get<ListAttentionOrdersResponses, ListAttentionOrdersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListAttentionOrdersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/attention-orders',
+    ...options
+});
+
+/**
+ * Get Admin Order
+ */
+export const getAdminOrder = <ThrowOnError extends boolean = true>(options: Options<GetAdminOrderData, ThrowOnError>): RequestResult<GetAdminOrderResponses, GetAdminOrderErrors, ThrowOnError> => (options.client ?? client).get<GetAdminOrderResponses, GetAdminOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetAdminOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/orders/{orderId}',
+    ...options
+});
+
+/**
+ * Cancel Admin Order
+ */
+export const cancelAdminOrder = <ThrowOnError extends boolean = true>(options: Options<CancelAdminOrderData, ThrowOnError>): RequestResult<CancelAdminOrderResponses, CancelAdminOrderErrors, ThrowOnError> => (options.client ?? client).post<CancelAdminOrderResponses, CancelAdminOrderErrors, ThrowOnError>({
+    responseValidator: async (data) => await zCancelAdminOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/orders/{orderId}/cancel',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Confirm Admin Delivery
+ *
+ * Mark a picked-up order Delivered, with its cash collected by the driver.
+ */
+export const confirmAdminDelivery = <ThrowOnError extends boolean = true>(options: Options<ConfirmAdminDeliveryData, ThrowOnError>): RequestResult<ConfirmAdminDeliveryResponses, ConfirmAdminDeliveryErrors, ThrowOnError> => (options.client ?? client).post<ConfirmAdminDeliveryResponses, ConfirmAdminDeliveryErrors, ThrowOnError>({
+    responseValidator: async (data) => await zConfirmAdminDeliveryResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/orders/{orderId}/confirm-delivery',
+    ...options
+});
+
+/**
+ * Reassign Admin Order
+ *
+ * Take the order from its driver, before pickup, and look for a platform courier.
+ */
+export const reassignAdminOrder = <ThrowOnError extends boolean = true>(options: Options<ReassignAdminOrderData, ThrowOnError>): RequestResult<ReassignAdminOrderResponses, ReassignAdminOrderErrors, ThrowOnError> => (options.client ?? client).post<ReassignAdminOrderResponses, ReassignAdminOrderErrors, ThrowOnError>({
+    responseValidator: async (data) => await zReassignAdminOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/orders/{orderId}/reassign',
+    ...options
+});
+
+/**
+ * List Courier Applications
+ */
+export const listCourierApplications = <ThrowOnError extends boolean = true>(options?: Options<ListCourierApplicationsData, ThrowOnError>): RequestResult<ListCourierApplicationsResponses, ListCourierApplicationsErrors, ThrowOnError> => (options?.client ?? client).get<ListCourierApplicationsResponses, ListCourierApplicationsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListCourierApplicationsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/applications/couriers',
+    ...options
+});
+
+/**
+ * Approve Courier
+ */
+export const approveCourier = <ThrowOnError extends boolean = true>(options: Options<ApproveCourierData, ThrowOnError>): RequestResult<ApproveCourierResponses, ApproveCourierErrors, ThrowOnError> => (options.client ?? client).post<ApproveCourierResponses, ApproveCourierErrors, ThrowOnError>({
+    responseValidator: async (data) => await zApproveCourierResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/couriers/{userId}/approve',
+    ...options
+});
+
+/**
+ * Reject Courier
+ */
+export const rejectCourier = <ThrowOnError extends boolean = true>(options: Options<RejectCourierData, ThrowOnError>): RequestResult<RejectCourierResponses, RejectCourierErrors, ThrowOnError> => (options.client ?? client).post<RejectCourierResponses, RejectCourierErrors, ThrowOnError>({
+    responseValidator: async (data) => await zRejectCourierResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/couriers/{userId}/reject',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Suspend Courier
+ */
+export const suspendCourier = <ThrowOnError extends boolean = true>(options: Options<SuspendCourierData, ThrowOnError>): RequestResult<SuspendCourierResponses, SuspendCourierErrors, ThrowOnError> => (options.client ?? client).post<SuspendCourierResponses, SuspendCourierErrors, ThrowOnError>({
+    responseValidator: async (data) => await zSuspendCourierResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/couriers/{userId}/suspend',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Restore Courier
+ */
+export const restoreCourier = <ThrowOnError extends boolean = true>(options: Options<RestoreCourierData, ThrowOnError>): RequestResult<RestoreCourierResponses, RestoreCourierErrors, ThrowOnError> => (options.client ?? client).post<RestoreCourierResponses, RestoreCourierErrors, ThrowOnError>({
+    responseValidator: async (data) => await zRestoreCourierResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/couriers/{userId}/restore',
+    ...options
+});
+
+/**
+ * Get Admin User
+ */
+export const getAdminUser = <ThrowOnError extends boolean = true>(options: Options<GetAdminUserData, ThrowOnError>): RequestResult<GetAdminUserResponses, GetAdminUserErrors, ThrowOnError> => (options.client ?? client).get<GetAdminUserResponses, GetAdminUserErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetAdminUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/users/{userId}',
+    ...options
+});
+
+/**
+ * Ban User
+ */
+export const banUser = <ThrowOnError extends boolean = true>(options: Options<BanUserData, ThrowOnError>): RequestResult<BanUserResponses, BanUserErrors, ThrowOnError> => (options.client ?? client).post<BanUserResponses, BanUserErrors, ThrowOnError>({
+    responseValidator: async (data) => await zBanUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/users/{userId}/ban',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Unban User
+ */
+export const unbanUser = <ThrowOnError extends boolean = true>(options: Options<UnbanUserData, ThrowOnError>): RequestResult<UnbanUserResponses, UnbanUserErrors, ThrowOnError> => (options.client ?? client).post<UnbanUserResponses, UnbanUserErrors, ThrowOnError>({
+    responseValidator: async (data) => await zUnbanUserResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/admin/users/{userId}/unban',
+    ...options
 });
 
 /**

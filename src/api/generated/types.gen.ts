@@ -175,6 +175,132 @@ export type AdjustmentCreate = {
 };
 
 /**
+ * AdminCourierPage
+ */
+export type AdminCourierPage = {
+    /**
+     * Items
+     */
+    items: Array<AdminCourierRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * AdminCourierRead
+ */
+export type AdminCourierRead = {
+    verification: Verification;
+    /**
+     * Appliedat
+     */
+    appliedAt: string;
+    /**
+     * Rejectionreason
+     */
+    rejectionReason: string | null;
+    /**
+     * Issuspended
+     */
+    isSuspended: boolean;
+    /**
+     * Suspensionreason
+     */
+    suspensionReason: string | null;
+    user: Contact;
+    vehicleType: VehicleType;
+    /**
+     * City
+     */
+    city: string;
+    /**
+     * Online
+     */
+    online: boolean;
+};
+
+/**
+ * AdminOrderPage
+ */
+export type AdminOrderPage = {
+    /**
+     * Items
+     */
+    items: Array<AdminOrderRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * AdminOrderRead
+ */
+export type AdminOrderRead = {
+    order: OrderRead;
+    /**
+     * Customerid
+     */
+    customerId: string | null;
+    /**
+     * Attentionreasons
+     *
+     * Most urgent first.
+     */
+    attentionReasons: Array<AttentionReason>;
+};
+
+/**
+ * AdminOverview
+ *
+ * Counts of the current business day, and the sizes of the queues.
+ */
+export type AdminOverview = {
+    /**
+     * Date
+     */
+    date: string;
+    /**
+     * Activeordercount
+     */
+    activeOrderCount: number;
+    /**
+     * Completedordercount
+     */
+    completedOrderCount: number;
+    /**
+     * Cancelledordercount
+     */
+    cancelledOrderCount: number;
+    /**
+     * Rejectedordercount
+     */
+    rejectedOrderCount: number;
+    /**
+     * Completedtotalmad
+     */
+    completedTotalMad: number;
+    /**
+     * Onlinecouriercount
+     */
+    onlineCourierCount: number;
+    /**
+     * Attentionordercount
+     */
+    attentionOrderCount: number;
+    /**
+     * Pendingrestaurantcount
+     */
+    pendingRestaurantCount: number;
+    /**
+     * Pendingcouriercount
+     */
+    pendingCourierCount: number;
+};
+
+/**
  * AdminReason
  */
 export type AdminReason = {
@@ -265,6 +391,150 @@ export type AdminRestaurantRead = {
 };
 
 /**
+ * AdminRestaurantSummary
+ */
+export type AdminRestaurantSummary = {
+    verification: Verification;
+    /**
+     * Appliedat
+     */
+    appliedAt: string;
+    /**
+     * Rejectionreason
+     */
+    rejectionReason: string | null;
+    /**
+     * Issuspended
+     */
+    isSuspended: boolean;
+    /**
+     * Suspensionreason
+     */
+    suspensionReason: string | null;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Addresstext
+     */
+    addressText: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Lat
+     */
+    lat: number;
+    /**
+     * Lng
+     */
+    lng: number;
+    /**
+     * Isopen
+     */
+    isOpen: boolean;
+    /**
+     * Minordermad
+     */
+    minOrderMad: number;
+    /**
+     * Avgprepmin
+     */
+    avgPrepMin: number;
+    zone: ZoneSummary | null;
+};
+
+/**
+ * AdminSearchResult
+ */
+export type AdminSearchResult = {
+    /**
+     * Users
+     */
+    users: Array<AdminUserSummary>;
+    /**
+     * Restaurants
+     */
+    restaurants: Array<AdminRestaurantSummary>;
+    /**
+     * Hasmore
+     */
+    hasMore: boolean;
+};
+
+/**
+ * AdminUserRead
+ */
+export type AdminUserRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Roles
+     */
+    roles: Array<Role>;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Bannedat
+     */
+    bannedAt: string | null;
+    courier: AdminCourierRead | null;
+    restaurant: AdminRestaurantSummary | null;
+    /**
+     * Activeorderids
+     */
+    activeOrderIds: Array<string>;
+};
+
+/**
+ * AdminUserSummary
+ */
+export type AdminUserSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Roles
+     */
+    roles: Array<Role>;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Bannedat
+     */
+    bannedAt: string | null;
+};
+
+/**
  * AdminZoneList
  */
 export type AdminZoneList = {
@@ -318,6 +588,11 @@ export type AlertTestCreate = {
      */
     delaySeconds?: number;
 };
+
+/**
+ * AttentionReason
+ */
+export type AttentionReason = 'no_courier' | 'courier_offline' | 'courier_silent' | 'late';
 
 /**
  * AuditAction
@@ -2908,6 +3183,35 @@ export type SignOutUserResponses = {
 
 export type SignOutUserResponse = SignOutUserResponses[keyof SignOutUserResponses];
 
+export type DeleteCurrentUserData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/users/me';
+};
+
+export type DeleteCurrentUserErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type DeleteCurrentUserError = DeleteCurrentUserErrors[keyof DeleteCurrentUserErrors];
+
+export type DeleteCurrentUserResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type DeleteCurrentUserResponse = DeleteCurrentUserResponses[keyof DeleteCurrentUserResponses];
+
 export type GetCurrentUserData = {
     body?: never;
     path?: never;
@@ -5435,6 +5739,511 @@ export type RecordCounterPaymentResponses = {
 };
 
 export type RecordCounterPaymentResponse = RecordCounterPaymentResponses[keyof RecordCounterPaymentResponses];
+
+export type GetAdminOverviewData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/admin/overview';
+};
+
+export type GetAdminOverviewErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetAdminOverviewError = GetAdminOverviewErrors[keyof GetAdminOverviewErrors];
+
+export type GetAdminOverviewResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminOverview;
+};
+
+export type GetAdminOverviewResponse = GetAdminOverviewResponses[keyof GetAdminOverviewResponses];
+
+export type SearchAccountsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Query
+         */
+        query: string;
+    };
+    url: '/admin/search';
+};
+
+export type SearchAccountsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SearchAccountsError = SearchAccountsErrors[keyof SearchAccountsErrors];
+
+export type SearchAccountsResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminSearchResult;
+};
+
+export type SearchAccountsResponse = SearchAccountsResponses[keyof SearchAccountsResponses];
+
+export type ListAttentionOrdersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/admin/attention-orders';
+};
+
+export type ListAttentionOrdersErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListAttentionOrdersError = ListAttentionOrdersErrors[keyof ListAttentionOrdersErrors];
+
+export type ListAttentionOrdersResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminOrderPage;
+};
+
+export type ListAttentionOrdersResponse = ListAttentionOrdersResponses[keyof ListAttentionOrdersResponses];
+
+export type GetAdminOrderData = {
+    body?: never;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: never;
+    url: '/admin/orders/{orderId}';
+};
+
+export type GetAdminOrderErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetAdminOrderError = GetAdminOrderErrors[keyof GetAdminOrderErrors];
+
+export type GetAdminOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminOrderRead;
+};
+
+export type GetAdminOrderResponse = GetAdminOrderResponses[keyof GetAdminOrderResponses];
+
+export type CancelAdminOrderData = {
+    body: AdminReason;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: never;
+    url: '/admin/orders/{orderId}/cancel';
+};
+
+export type CancelAdminOrderErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type CancelAdminOrderError = CancelAdminOrderErrors[keyof CancelAdminOrderErrors];
+
+export type CancelAdminOrderResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type CancelAdminOrderResponse = CancelAdminOrderResponses[keyof CancelAdminOrderResponses];
+
+export type ConfirmAdminDeliveryData = {
+    body?: never;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: never;
+    url: '/admin/orders/{orderId}/confirm-delivery';
+};
+
+export type ConfirmAdminDeliveryErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ConfirmAdminDeliveryError = ConfirmAdminDeliveryErrors[keyof ConfirmAdminDeliveryErrors];
+
+export type ConfirmAdminDeliveryResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ConfirmAdminDeliveryResponse = ConfirmAdminDeliveryResponses[keyof ConfirmAdminDeliveryResponses];
+
+export type ReassignAdminOrderData = {
+    body?: never;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: never;
+    url: '/admin/orders/{orderId}/reassign';
+};
+
+export type ReassignAdminOrderErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ReassignAdminOrderError = ReassignAdminOrderErrors[keyof ReassignAdminOrderErrors];
+
+export type ReassignAdminOrderResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ReassignAdminOrderResponse = ReassignAdminOrderResponses[keyof ReassignAdminOrderResponses];
+
+export type ListCourierApplicationsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/admin/applications/couriers';
+};
+
+export type ListCourierApplicationsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListCourierApplicationsError = ListCourierApplicationsErrors[keyof ListCourierApplicationsErrors];
+
+export type ListCourierApplicationsResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminCourierPage;
+};
+
+export type ListCourierApplicationsResponse = ListCourierApplicationsResponses[keyof ListCourierApplicationsResponses];
+
+export type ApproveCourierData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: never;
+    url: '/admin/couriers/{userId}/approve';
+};
+
+export type ApproveCourierErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ApproveCourierError = ApproveCourierErrors[keyof ApproveCourierErrors];
+
+export type ApproveCourierResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ApproveCourierResponse = ApproveCourierResponses[keyof ApproveCourierResponses];
+
+export type RejectCourierData = {
+    body: AdminReason;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: never;
+    url: '/admin/couriers/{userId}/reject';
+};
+
+export type RejectCourierErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RejectCourierError = RejectCourierErrors[keyof RejectCourierErrors];
+
+export type RejectCourierResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RejectCourierResponse = RejectCourierResponses[keyof RejectCourierResponses];
+
+export type SuspendCourierData = {
+    body: AdminReason;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: never;
+    url: '/admin/couriers/{userId}/suspend';
+};
+
+export type SuspendCourierErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SuspendCourierError = SuspendCourierErrors[keyof SuspendCourierErrors];
+
+export type SuspendCourierResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type SuspendCourierResponse = SuspendCourierResponses[keyof SuspendCourierResponses];
+
+export type RestoreCourierData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: never;
+    url: '/admin/couriers/{userId}/restore';
+};
+
+export type RestoreCourierErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type RestoreCourierError = RestoreCourierErrors[keyof RestoreCourierErrors];
+
+export type RestoreCourierResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RestoreCourierResponse = RestoreCourierResponses[keyof RestoreCourierResponses];
+
+export type GetAdminUserData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: never;
+    url: '/admin/users/{userId}';
+};
+
+export type GetAdminUserErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetAdminUserError = GetAdminUserErrors[keyof GetAdminUserErrors];
+
+export type GetAdminUserResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminUserRead;
+};
+
+export type GetAdminUserResponse = GetAdminUserResponses[keyof GetAdminUserResponses];
+
+export type BanUserData = {
+    body: AdminReason;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: never;
+    url: '/admin/users/{userId}/ban';
+};
+
+export type BanUserErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type BanUserError = BanUserErrors[keyof BanUserErrors];
+
+export type BanUserResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type BanUserResponse = BanUserResponses[keyof BanUserResponses];
+
+export type UnbanUserData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+    };
+    query?: never;
+    url: '/admin/users/{userId}/unban';
+};
+
+export type UnbanUserErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UnbanUserError = UnbanUserErrors[keyof UnbanUserErrors];
+
+export type UnbanUserResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type UnbanUserResponse = UnbanUserResponses[keyof UnbanUserResponses];
 
 export type ListRestaurantApplicationsData = {
     body?: never;

@@ -81,6 +81,24 @@ export const zAdjustmentCreate = z.object({
 });
 
 /**
+ * AdminOverview
+ *
+ * Counts of the current business day, and the sizes of the queues.
+ */
+export const zAdminOverview = z.object({
+    date: z.iso.date(),
+    activeOrderCount: z.int(),
+    completedOrderCount: z.int(),
+    cancelledOrderCount: z.int(),
+    rejectedOrderCount: z.int(),
+    completedTotalMad: z.number().gte(0),
+    onlineCourierCount: z.int(),
+    attentionOrderCount: z.int(),
+    pendingRestaurantCount: z.int(),
+    pendingCourierCount: z.int()
+});
+
+/**
  * AdminReason
  */
 export const zAdminReason = z.object({
@@ -106,6 +124,16 @@ export const zAdminZoneRead = z.object({
 export const zAdminZoneList = z.object({
     items: z.array(zAdminZoneRead)
 });
+
+/**
+ * AttentionReason
+ */
+export const zAttentionReason = z.enum([
+    'no_courier',
+    'courier_offline',
+    'courier_silent',
+    'late'
+]);
 
 /**
  * AuditAction
@@ -936,6 +964,18 @@ export const zRole = z.enum([
 ]);
 
 /**
+ * AdminUserSummary
+ */
+export const zAdminUserSummary = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    phone: z.string(),
+    roles: z.array(zRole),
+    createdAt: z.iso.datetime({ offset: true }),
+    bannedAt: z.iso.datetime({ offset: true }).nullable()
+});
+
+/**
  * AlertTestCreate
  */
 export const zAlertTestCreate = z.object({
@@ -1057,6 +1097,23 @@ export const zOrderRead = z.object({
     courierPosition: zCourierPosition.nullable(),
     courierLastSeenAt: z.iso.datetime({ offset: true }).nullable(),
     isLiveTrackingAvailable: z.boolean()
+});
+
+/**
+ * AdminOrderRead
+ */
+export const zAdminOrderRead = z.object({
+    order: zOrderRead,
+    customerId: z.uuid().nullable(),
+    attentionReasons: z.array(zAttentionReason)
+});
+
+/**
+ * AdminOrderPage
+ */
+export const zAdminOrderPage = z.object({
+    items: z.array(zAdminOrderRead),
+    nextCursor: z.string().nullable()
 });
 
 /**
@@ -1203,6 +1260,29 @@ export const zVerification = z.enum([
 ]);
 
 /**
+ * AdminCourierRead
+ */
+export const zAdminCourierRead = z.object({
+    verification: zVerification,
+    appliedAt: z.iso.datetime({ offset: true }),
+    rejectionReason: z.string().nullable(),
+    isSuspended: z.boolean(),
+    suspensionReason: z.string().nullable(),
+    user: zContact,
+    vehicleType: zVehicleType,
+    city: z.string(),
+    online: z.boolean()
+});
+
+/**
+ * AdminCourierPage
+ */
+export const zAdminCourierPage = z.object({
+    items: z.array(zAdminCourierRead),
+    nextCursor: z.string().nullable()
+});
+
+/**
  * CourierRead
  */
 export const zCourierRead = z.object({
@@ -1276,6 +1356,51 @@ export const zAdminRestaurantRead = z.object({
 export const zAdminRestaurantPage = z.object({
     items: z.array(zAdminRestaurantRead),
     nextCursor: z.string().nullable()
+});
+
+/**
+ * AdminRestaurantSummary
+ */
+export const zAdminRestaurantSummary = z.object({
+    verification: zVerification,
+    appliedAt: z.iso.datetime({ offset: true }),
+    rejectionReason: z.string().nullable(),
+    isSuspended: z.boolean(),
+    suspensionReason: z.string().nullable(),
+    id: z.uuid(),
+    name: z.string(),
+    addressText: z.string(),
+    phone: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    isOpen: z.boolean(),
+    minOrderMad: z.number().gte(0),
+    avgPrepMin: z.int(),
+    zone: zZoneSummary.nullable()
+});
+
+/**
+ * AdminSearchResult
+ */
+export const zAdminSearchResult = z.object({
+    users: z.array(zAdminUserSummary),
+    restaurants: z.array(zAdminRestaurantSummary),
+    hasMore: z.boolean()
+});
+
+/**
+ * AdminUserRead
+ */
+export const zAdminUserRead = z.object({
+    id: z.uuid(),
+    name: z.string(),
+    phone: z.string(),
+    roles: z.array(zRole),
+    createdAt: z.iso.datetime({ offset: true }),
+    bannedAt: z.iso.datetime({ offset: true }).nullable(),
+    courier: zAdminCourierRead.nullable(),
+    restaurant: zAdminRestaurantSummary.nullable(),
+    activeOrderIds: z.array(z.uuid())
 });
 
 /**
@@ -1614,6 +1739,11 @@ export const zVerifySignInCodeResponse = zSignInRead;
  * Successful Response
  */
 export const zSignOutUserResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zDeleteCurrentUserResponse = z.void();
 
 /**
  * Successful Response
@@ -1976,6 +2106,81 @@ export const zListCounterPaymentsResponse = zCounterPaymentList;
  * Successful Response
  */
 export const zRecordCounterPaymentResponse = zPaymentRead;
+
+/**
+ * Successful Response
+ */
+export const zGetAdminOverviewResponse = zAdminOverview;
+
+/**
+ * Successful Response
+ */
+export const zSearchAccountsResponse = zAdminSearchResult;
+
+/**
+ * Successful Response
+ */
+export const zListAttentionOrdersResponse = zAdminOrderPage;
+
+/**
+ * Successful Response
+ */
+export const zGetAdminOrderResponse = zAdminOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zCancelAdminOrderResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zConfirmAdminDeliveryResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zReassignAdminOrderResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zListCourierApplicationsResponse = zAdminCourierPage;
+
+/**
+ * Successful Response
+ */
+export const zApproveCourierResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zRejectCourierResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zSuspendCourierResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zRestoreCourierResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zGetAdminUserResponse = zAdminUserRead;
+
+/**
+ * Successful Response
+ */
+export const zBanUserResponse = z.void();
+
+/**
+ * Successful Response
+ */
+export const zUnbanUserResponse = z.void();
 
 /**
  * Successful Response
