@@ -2,6 +2,7 @@ from fastapi import APIRouter
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from houma.accounts.router import router as accounts_router
 from houma.addresses.router import router as addresses_router
 from houma.admin.router import router as admin_router
 from houma.auth.router import router as auth_router
@@ -61,4 +62,5 @@ api_router.include_router(fulfillment_router)
 # Cash, account deletion and administration
 api_router.include_router(courier_cash_router)
 api_router.include_router(staff_cash_router)
+api_router.include_router(accounts_router)
 api_router.include_router(admin_router)

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from houma.admin.audit import record_action
 from houma.admin.models import AuditAction
-from houma.admin.parameters import RestaurantId, UserId
+from houma.admin.parameters import UserId
 from houma.admin.restaurants import get_restaurant_or_raise
 from houma.admin.schemas import AdjustmentCreate
 from houma.auth.dependencies import CurrentAdmin
@@ -12,6 +12,7 @@ from houma.cash.payments import PaymentDraft, list_payments, record_payment
 from houma.cash.periods import RequestedPeriod
 from houma.cash.schemas import PaymentKey, PaymentPage, PaymentRead, StatementPage
 from houma.pagination import CursorParameter
+from houma.restaurants.parameters import RestaurantId
 from houma.runtime import AppRuntime
 
 router = APIRouter()

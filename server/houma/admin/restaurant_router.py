@@ -1,7 +1,6 @@
 from fastapi import APIRouter
 
 from houma.admin import restaurants
-from houma.admin.parameters import RestaurantId
 from houma.admin.review import Decision
 from houma.admin.schemas import (
     AdminReason,
@@ -12,6 +11,7 @@ from houma.admin.schemas import (
 )
 from houma.auth.dependencies import CurrentAdmin
 from houma.pagination import CursorParameter
+from houma.restaurants.parameters import RestaurantId
 from houma.runtime import AppRuntime
 
 router = APIRouter()

@@ -6,6 +6,8 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from houma.couriers.models import VehicleType
+from houma.orders.attention import AttentionReason
+from houma.orders.schemas import OrderRead
 from houma.pagination import Page
 from houma.restaurants.models import MemberRole
 from houma.schemas import Amount, ApiModel, Latitude, Longitude, Name, Note, SignedAmount
@@ -140,6 +142,16 @@ class AdminSearchResult(ApiModel):
     users: list[AdminUserSummary]
     restaurants: list[AdminRestaurantSummary]
     has_more: bool
+
+
+class AdminOrderRead(ApiModel):
+    order: OrderRead
+    customer_id: UUID | None
+    attention_reasons: list[AttentionReason] = Field(description="Most urgent first.")
+
+
+class AdminOrderPage(Page[AdminOrderRead]):
+    pass
 
 
 class AdminOverview(ApiModel):

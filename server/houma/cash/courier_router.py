@@ -1,7 +1,4 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from houma.auth.dependencies import CurrentUser
 from houma.cash import ledger, payments, reports
@@ -18,11 +15,10 @@ from houma.cash.schemas import (
     StatementRead,
 )
 from houma.pagination import CursorParameter
+from houma.restaurants.parameters import RestaurantId
 from houma.runtime import AppRuntime
 
 router = APIRouter(prefix="/couriers/me", tags=["cash"])
-
-RestaurantId = Annotated[UUID, Path(alias="restaurantId")]
 
 
 @router.get("/earnings")

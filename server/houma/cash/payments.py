@@ -11,12 +11,11 @@ from sqlalchemy.orm import Session, joinedload
 from houma.cash.ledger import IS_ADVANCE, get_due_amount
 from houma.cash.models import CashPayment, PaymentKind
 from houma.cash.schemas import PaymentPage, PaymentRead
-from houma.couriers.models import Courier
+from houma.couriers.service import lock_courier, queue_courier_update
 from houma.errors import ApiError, ErrorCode, NotFoundError
+from houma.orders.access import lock_order
 from houma.orders.models import DispatchMode, Order
 from houma.pagination import PAGE_SIZE, TIME_CURSOR
-from houma.realtime.events import CourierUpdatedEvent
-from houma.realtime.outbox import queue_event
 from houma.restaurants.membership import queue_restaurant_update
 from houma.restaurants.models import RestaurantMember
 
@@ -40,7 +39,7 @@ class RecordedPayment(NamedTuple):
 def append_payment(session: Session, payment: CashPayment, courier_id: UUID) -> CashPayment:
     session.add(payment)
     session.flush()
-    queue_event(session, CourierUpdatedEvent(), user_ids=[courier_id])
+    queue_courier_update(session, courier_id)
     queue_restaurant_update(session, payment.restaurant_id)
     return payment
 
@@ -60,8 +59,7 @@ def check_amount_is_due(session: Session, draft: PaymentDraft) -> None:
 def record_payment(session: Session, draft: PaymentDraft) -> RecordedPayment:
     """Append a payment, refund or adjustment. A repeated key returns the first row."""
     # The courier's row lock serialises the balance check and the key lookup.
-    if session.get(Courier, draft.courier_id, with_for_update={"key_share": True}) is None:
-        raise NotFoundError("courier", draft.courier_id)
+    lock_courier(session, draft.courier_id)
     previous = session.scalar(
         select(CashPayment).filter_by(
             courier_id=draft.courier_id,
@@ -86,8 +84,8 @@ def record_counter_payment(
     session: Session, member: RestaurantMember, *, order_id: UUID, courier_id: UUID
 ) -> CashPayment:
     """Record that `courier_id` paid the order's subtotal. A repeat returns the first row."""
-    order = session.get(Order, order_id, with_for_update={"key_share": True})
-    if order is None or order.restaurant_id != member.restaurant_id:
+    order = lock_order(session, order_id)
+    if order.restaurant_id != member.restaurant_id:
         raise NotFoundError("order", order_id)
     previous = session.scalar(
         select(CashPayment).filter_by(order_id=order_id, courier_id=courier_id)
@@ -95,7 +93,7 @@ def record_counter_payment(
     if previous is not None:
         return previous
     is_platform_job = order.dispatch is DispatchMode.PLATFORM and order.courier_id == courier_id
-    if order.completed_at is not None or not is_platform_job:
+    if not order.is_active or not is_platform_job:
         raise ApiError(
             ErrorCode.COUNTER_PAYMENT_UNAVAILABLE,
             f"order {order_id} is not an active platform delivery of courier {courier_id}",

@@ -20,11 +20,11 @@ from houma.cash.schemas import (
 )
 from houma.pagination import CursorParameter
 from houma.restaurants.membership import get_member_or_raise
+from houma.restaurants.parameters import RestaurantId
 from houma.runtime import AppRuntime
 
 router = APIRouter(prefix="/restaurants/{restaurantId}", tags=["cash"])
 
-RestaurantId = Annotated[UUID, Path(alias="restaurantId")]
 CourierId = Annotated[UUID, Path(alias="courierId")]
 
 
