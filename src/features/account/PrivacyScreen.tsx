@@ -16,8 +16,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   return (
     <Screen>
       <ScreenHeader title={t('privacy.title')} onBack={navigation.goBack} />
-      {/* The content has no control, so a keyboard can only scroll it if it takes the focus. */}
-      <ScreenContent tabIndex={0}>
+      <ScreenContent>
         {SECTIONS.map(({ key, icon }) => (
           <Card key={key}>
             <Row gap="md">

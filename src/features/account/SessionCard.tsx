@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, ListCard, ListRow } from '../../components';
 import { useSignOut } from './accountMutations';
+import { DeletionSheet } from './DeletionSheet';
 
 export function SessionCard() {
   const { t } = useTranslation('account');
@@ -19,6 +20,14 @@ export function SessionCard() {
           hasChevron={false}
           onPress={() => setOpenSheet('signOut')}
         />
+        <ListRow
+          icon="trash-can-outline"
+          tone="error"
+          title={t('deletion.action')}
+          titleColor="error"
+          hasChevron={false}
+          onPress={() => setOpenSheet('deletion')}
+        />
       </ListCard>
       <ConfirmSheet
         isOpen={openSheet === 'signOut'}
@@ -29,6 +38,7 @@ export function SessionCard() {
         isLoading={signOut.isPending}
         onConfirm={() => signOut.mutate()}
       />
+      <DeletionSheet isOpen={openSheet === 'deletion'} onClose={closeSheet} />
     </>
   );
 }

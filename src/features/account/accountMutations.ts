@@ -2,7 +2,14 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 
 import type { ApiError } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
-import { signOutUser, updateCurrentUser, type UserRead } from '../../api/generated';
+import {
+  deleteCurrentUser,
+  signOutUser,
+  updateCurrentUser,
+  type UserRead,
+} from '../../api/generated';
+import { showToast } from '../../components';
+import { i18n } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
 import { END_SESSION_MUTATION_KEY, endSession } from '../session/sessionLifecycle';
 import { setUser } from '../session/sessionStore';
@@ -24,5 +31,18 @@ export function useSignOut(): UseMutationResult<void, ApiError, void> {
     mutationKey: END_SESSION_MUTATION_KEY,
     mutationFn: () => callApi(signOutUser({ timeout: SIGN_OUT_TIMEOUT_MS })),
     onSettled: () => endSession(services, queryClient),
+  });
+}
+
+export function useDeleteAccount(): UseMutationResult<void, ApiError, void> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationKey: END_SESSION_MUTATION_KEY,
+    mutationFn: () => callApi(deleteCurrentUser()),
+    onSuccess() {
+      showToast(i18n.t('account:deletion.done'), 'success');
+      return endSession(services, queryClient);
+    },
   });
 }

@@ -41,4 +41,37 @@ export const errors: Catalog<'errors'> = {
   offer_closed: 'This job is no longer available.',
   address_limit_reached: 'You have too many addresses. Delete one to add another.',
   zone_has_restaurants: 'This zone still has restaurants.',
+  restaurant_not_ready: 'Finish setting up the restaurant before you open it.',
+  restaurant_already_verified: 'This restaurant is already verified.',
+  schedules_overlap: 'Two dated schedules overlap. Change their dates.',
+  already_restaurant_member: 'This account is already on a restaurant’s team.',
+  team_full: 'The team is full. Remove a member or an invitation.',
+  last_owner: 'The restaurant must keep an owner. Appoint another one first.',
+  member_on_delivery: 'This member is on a delivery. Wait for it to end.',
+  menu_full: 'The menu is full. Delete an item or a category.',
+  menu_changed: 'The menu was edited in the meantime. Check it, then try again.',
+  photo_too_large: 'This photo is too large. Choose another one.',
+  photo_invalid: 'This photo cannot be read. Choose another one.',
+  photo_expired: 'This photo is no longer available. Add it again.',
+  payment_exceeds_balance: 'This amount is more than what is owed.',
+  payment_key_reused:
+    'A payment has already been recorded. Check the statement before you try again.',
+  counter_payment_unavailable:
+    'This courier no longer has this order. Record the payment from the statement.',
+  deletion_active_order:
+    'You have an active order or delivery. Wait for it to end, then try again.',
+  deletion_cash_balance:
+    'You have a cash balance with a restaurant. Settle it from the Earnings tab, then try again.',
+  deletion_restaurant_active_order:
+    'Your restaurant has active orders. Close it and finish them, or appoint another owner.',
+  deletion_restaurant_cash_balance:
+    'Your restaurant has a cash balance with a courier. Settle it, or appoint another owner.',
+  deletion_last_admin:
+    'You are the last administrator. Have another one created before you delete this account.',
+  application_not_pending: 'This application has already been decided.',
+  suspension_conflict:
+    'This account’s status has changed in the meantime. Check it, then try again.',
+  restaurant_has_no_owner: 'This restaurant has no owner, so it cannot be restored.',
+  ban_active_order: 'This user has an active order. Wait for it to end, or cancel it first.',
+  ban_admin: 'An administrator cannot be banned.',
 };

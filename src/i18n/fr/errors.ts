@@ -39,4 +39,36 @@ export const errors = {
   offer_closed: 'Cette course n’est plus disponible.',
   address_limit_reached: 'Vous avez trop d’adresses. Supprimez-en une pour en ajouter.',
   zone_has_restaurants: 'Cette zone contient encore des restaurants.',
+  restaurant_not_ready: 'Terminez la configuration du restaurant avant de l’ouvrir.',
+  restaurant_already_verified: 'Ce restaurant est déjà vérifié.',
+  schedules_overlap: 'Deux périodes d’horaires se chevauchent. Modifiez leurs dates.',
+  already_restaurant_member: 'Ce compte fait déjà partie de l’équipe d’un restaurant.',
+  team_full: 'L’équipe est complète. Retirez un membre ou une invitation.',
+  last_owner: 'Le restaurant doit garder un propriétaire. Nommez-en un autre d’abord.',
+  member_on_delivery: 'Ce membre a une livraison en cours. Attendez qu’elle se termine.',
+  menu_full: 'Le menu est complet. Supprimez un plat ou une catégorie.',
+  menu_changed: 'Le menu a été modifié entre-temps. Vérifiez-le, puis réessayez.',
+  photo_too_large: 'Cette photo est trop lourde. Choisissez-en une autre.',
+  photo_invalid: 'Cette photo est illisible. Choisissez-en une autre.',
+  photo_expired: 'Cette photo n’est plus disponible. Ajoutez-la de nouveau.',
+  payment_exceeds_balance: 'Ce montant dépasse ce qui est dû.',
+  payment_key_reused: 'Un paiement a déjà été enregistré. Vérifiez le relevé avant de recommencer.',
+  counter_payment_unavailable:
+    'Cette commande n’est plus confiée à ce livreur. Enregistrez le paiement depuis le relevé.',
+  deletion_active_order:
+    'Vous avez une commande ou une livraison en cours. Attendez qu’elle se termine, puis réessayez.',
+  deletion_cash_balance:
+    'Vous avez un solde en espèces avec un restaurant. Réglez-le depuis l’onglet Gains, puis réessayez.',
+  deletion_restaurant_active_order:
+    'Votre restaurant a des commandes en cours. Fermez-le et terminez-les, ou nommez un autre propriétaire.',
+  deletion_restaurant_cash_balance:
+    'Votre restaurant a un solde en espèces avec un livreur. Réglez-le, ou nommez un autre propriétaire.',
+  deletion_last_admin:
+    'Vous êtes le dernier administrateur. Faites-en créer un autre avant de supprimer ce compte.',
+  application_not_pending: 'Cette demande a déjà été traitée.',
+  suspension_conflict: 'L’état de ce compte a changé entre-temps. Vérifiez-le, puis réessayez.',
+  restaurant_has_no_owner: 'Ce restaurant n’a plus de propriétaire et ne peut pas être rétabli.',
+  ban_active_order:
+    'Cet utilisateur a une commande en cours. Attendez sa fin ou annulez-la d’abord.',
+  ban_admin: 'Un administrateur ne peut pas être banni.',
 } as const;
