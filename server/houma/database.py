@@ -81,7 +81,9 @@ def build_position_column(lat_column: str, lng_column: str) -> MappedColumn[Any]
     lat, lng = f"radians({lat_column})", f"radians({lng_column})"
     components = [f"cos({lat}) * cos({lng})", f"cos({lat}) * sin({lng})", f"sin({lat})"]
     array = ", ".join(f"{EARTH_RADIUS_KM} * {component}" for component in components)
-    return mapped_column(Cube, Computed(f"cube(ARRAY[{array}])", persisted=True), deferred=True)
+    # `cube` raises on NULL, which is the coordinate of an offline courier.
+    expression = f"CASE WHEN {lat_column} IS NOT NULL THEN cube(ARRAY[{array}]) END"
+    return mapped_column(Cube, Computed(expression, persisted=True), deferred=True)
 
 
 def create_database_engine(settings: Settings) -> Engine:
