@@ -121,7 +121,7 @@ def upgrade() -> None:
             "position",
             Cube(),
             sa.Computed(
-                "cube(ARRAY[6371.0088 * cos(radians(lat)) * cos(radians(lng)), 6371.0088 * cos(radians(lat)) * sin(radians(lng)), 6371.0088 * sin(radians(lat))])",
+                "CASE WHEN lat IS NOT NULL THEN cube(ARRAY[6371.0088 * cos(radians(lat)) * cos(radians(lng)), 6371.0088 * cos(radians(lat)) * sin(radians(lng)), 6371.0088 * sin(radians(lat))]) END",
                 persisted=True,
             ),
             nullable=False,
@@ -599,7 +599,7 @@ def upgrade() -> None:
             "position",
             Cube(),
             sa.Computed(
-                "cube(ARRAY[6371.0088 * cos(radians(last_lat)) * cos(radians(last_lng)), 6371.0088 * cos(radians(last_lat)) * sin(radians(last_lng)), 6371.0088 * sin(radians(last_lat))])",
+                "CASE WHEN last_lat IS NOT NULL THEN cube(ARRAY[6371.0088 * cos(radians(last_lat)) * cos(radians(last_lng)), 6371.0088 * cos(radians(last_lat)) * sin(radians(last_lng)), 6371.0088 * sin(radians(last_lat))]) END",
                 persisted=True,
             ),
             nullable=True,
