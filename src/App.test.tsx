@@ -1,9 +1,45 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createUser } from './testing';
+import { refreshUser } from './features/session/refreshUser';
+import { switchRole } from './features/session/sessionStore';
+import { createUser, replyWithError } from './testing';
 import { renderApp } from './testing/renderApp';
 
-test('opens', async () => {
-  await renderApp({ user: createUser() });
-  expect(screen.getByText('Salma Bennani')).toBeOnTheScreen();
+const courier = createUser({ roles: ['customer', 'courier'] });
+const OFFLINE = { isOnline: false };
+
+test('starts offline for the last known user', async () => {
+  await renderApp({ user: createUser(), phone: OFFLINE });
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'Account' }));
+
+  expect(await screen.findByText('Salma Bennani')).toBeOnTheScreen();
+});
+
+test('opens a destination in the navigator of another role', async () => {
+  await renderApp({ user: courier, role: 'customer', phone: OFFLINE });
+
+  await act(() => switchRole('courier', { name: 'Alerts' }));
+
+  expect(await screen.findByRole('button', { name: 'Test my alert' })).toBeOnTheScreen();
+});
+
+test('closes the open screens when the session ends', async () => {
+  const { services } = await renderApp({ user: createUser(), phone: OFFLINE });
+  await act(() => switchRole('customer', { name: 'Privacy' }));
+  await screen.findByText('Your rights');
+
+  await act(() => services.socketServer.closeSockets(4401));
+
+  expect(screen.queryByText('Your rights')).not.toBeOnTheScreen();
+});
+
+test('sends an unsupported version to the store', async () => {
+  const api = { 'GET /.*': replyWithError('app_version_unsupported', 426) };
+  const { services } = await renderApp({ api });
+  await act(() => refreshUser().catch(() => {}));
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Update' }));
+
+  expect(services.phone.getState().openedUrls).toEqual(['app-store:']);
 });
