@@ -45,7 +45,7 @@ module.exports = [
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
       'max-lines': ['error', 300],
-      'no-void': ['error', { allowAsStatement: true }],
+      'no-void': 'off',
       'no-warning-comments': 'error',
       'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     },

@@ -4,6 +4,8 @@ export default defineConfig({
   input: './server/openapi.json',
   output: {
     path: 'src/api/generated',
+    // Deleting the directory first would break the bundle of a running Metro.
+    clean: false,
     // The generated runtime uses DOM types, which conflict with React Native's. Callers stay checked.
     header: ['// @ts-nocheck', '// Generated from server/openapi.json by `npm run api:generate`.'],
   },

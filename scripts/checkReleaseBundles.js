@@ -33,9 +33,9 @@ function runCommand(command, args) {
  * @returns {string[]} The bundled files, relative to the project root.
  */
 function listBundledSources(sourceMapPath) {
-  /** @type {{ sources: string[] }} */
-  const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  return sources.map(source => source.replace(ROOT_DIRECTORY, '').replace(/^\//, ''));
+  /** @type {{ sections: { map: { sources: string[] } }[] }} */
+  const { sections } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  return sections.flatMap(({ map }) => map.sources).map(source => source.replace(/^\//, ''));
 }
 
 /** @param {string} platform */

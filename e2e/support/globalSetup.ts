@@ -5,9 +5,10 @@ import { startPreviewServer } from './previewServer';
 import { startServerStack } from './serverStack';
 
 export default async function setUpRun(config: FullConfig) {
-  const logPath = path.join(config.projects[0].outputDir, 'server.log');
+  const { outputDir } = config.projects[0];
+  const logPath = path.join(outputDir, 'server.log');
   const [preview, stack] = await Promise.all([
-    startPreviewServer(),
+    startPreviewServer(path.join(outputDir, 'preview')),
     startServerStack({ isSeeded: Boolean(config.metadata.isSeeded), logPath }),
   ]);
   process.env.E2E_PREVIEW_URL = preview.url;

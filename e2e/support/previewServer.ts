@@ -1,9 +1,8 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import serveDirectory from 'serve-handler';
@@ -39,9 +38,10 @@ async function downloadBundle(metroUrl: string, outputDirectory: string): Promis
 }
 
 /** Serves a production build of the preview. With METRO_URL, that running Metro builds it. */
-export async function startPreviewServer(): Promise<{ url: string; stop(): Promise<void> }> {
+export async function startPreviewServer(
+  outputDirectory: string,
+): Promise<{ url: string; stop(): Promise<void> }> {
   const metroUrl = process.env.METRO_URL;
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'houma-preview-'));
   await mkdir(path.join(outputDirectory, path.dirname(BUNDLE_PATH)), { recursive: true });
   await cp(path.join(ROOT_DIRECTORY, EXPO_ENVIRONMENT.EXPO_PUBLIC_FOLDER), outputDirectory, {
     recursive: true,

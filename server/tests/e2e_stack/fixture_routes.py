@@ -64,6 +64,7 @@ async def create_zone(values: Values):
 @router.post("/restaurants")
 async def create_restaurant(values: Values):
     restaurant = factories.create_restaurant(**values)
+    factories.update_row(restaurant.owner, name="Zhor Berrada")
     return {"id": restaurant.id, "name": restaurant.name, "owner": serialize_user(restaurant.owner)}
 
 
