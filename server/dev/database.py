@@ -5,6 +5,7 @@ import getpass
 import click
 import psycopg
 from redis import RedisError
+from sqlalchemy.orm import Session
 
 from dev.provisioning import (
     connect_to_maintenance_database,
@@ -12,7 +13,9 @@ from dev.provisioning import (
     drop_database,
     migrate_database,
 )
+from dev.seed.population import seed_if_empty
 from dev.settings import DevSettings
+from houma.database import create_database_engine
 from houma.runtime import create_redis_client
 
 
@@ -68,6 +71,8 @@ def remove_database(settings: DevSettings) -> None:
 def prepare_database(context: click.Context) -> None:
     """Create and migrate the database, and seed it if it is empty."""
     context.invoke(create_database)
+    with Session(create_database_engine(context.obj)) as session, session.begin():
+        seed_if_empty(session, context.obj)
 
 
 @main.command("reset")
