@@ -48,7 +48,7 @@ class ErrorCode(StrEnum):
     MEMBER_ON_DELIVERY = "member_on_delivery", 409
     MENU_FULL = "menu_full", 409
     MENU_CHANGED = "menu_changed", 409
-    PHOTO_TOO_LARGE = "photo_too_large", 413
+    PHOTO_TOO_LARGE = "photo_too_large", 422
     PHOTO_INVALID = "photo_invalid", 422
     PHOTO_EXPIRED = "photo_expired", 422
 
