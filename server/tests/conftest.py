@@ -1,4 +1,5 @@
 import json
+import socket
 import uuid
 
 import pytest
@@ -20,6 +21,7 @@ from houma.models import metadata
 from houma.realtime.publisher import RelayMessage, get_channel_name
 from houma.runtime import Services
 from tests import factories
+from tests.order_steps import place_order
 
 
 @pytest.fixture(scope="session")
@@ -72,8 +74,39 @@ def client(running_client, runtime):
 
 
 @pytest.fixture
+def closed_port():
+    """A loopback port that is reserved, but on which nothing listens."""
+    with socket.socket() as reservation:
+        reservation.bind(("127.0.0.1", 0))
+        yield reservation.getsockname()[1]
+
+
+@pytest.fixture
+def client_without_redis(runtime, closed_port):
+    settings = runtime.settings.model_copy(update={"redis_url": f"redis://127.0.0.1:{closed_port}"})
+    with TestClient(create_app(settings, runtime.services)) as client:
+        yield client
+
+
+@pytest.fixture
 def customer(runtime):
     return factories.create_user()
+
+
+@pytest.fixture
+def restaurant(runtime):
+    return factories.create_restaurant()
+
+
+@pytest.fixture
+def courier(runtime):
+    return factories.create_courier()
+
+
+@pytest.fixture
+def order(client, customer, restaurant):
+    """A Placed delivery order of 45 MAD plus the fee, to an address 1 km away."""
+    return place_order(client, customer, restaurant)
 
 
 @pytest.fixture

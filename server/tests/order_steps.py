@@ -1,10 +1,14 @@
 """Steps of an order's life, through the API."""
 
 import uuid
+from datetime import datetime, timedelta
 
+from sqlalchemy import select
+
+from houma.clock import get_current_time
 from houma.dispatch.tasks import dispatch_orders
 from houma.zones.models import Zone
-from tests.factories import create_address, create_item, load_row
+from tests.factories import create_address, create_item, get_point_north, load_row
 
 KITCHEN_STATUSES = ["accepted", "preparing", "ready"]
 
@@ -106,3 +110,22 @@ def advance_order(client, order, restaurant, status, *, courier=None, dispatch="
 def post_pings(client, driver, *pings, **fields):
     body = {"pings": list(pings)} | fields
     return client.post("/couriers/me/pings", json=body, headers=driver.headers)
+
+
+def build_ping(distance_km=0.5, *, age_seconds=0, **fields):
+    fix_time = get_current_time() - timedelta(seconds=age_seconds)
+    return get_point_north(distance_km) | {"at": fix_time.isoformat()} | fields
+
+
+def get_minutes_until(timestamp):
+    return (datetime.fromisoformat(timestamp) - get_current_time()) / timedelta(minutes=1)
+
+
+def list_pushes(client, user, push_type):
+    pushes = client.app.state.runtime.services.push_sender.pushes
+    return [push for push in pushes if push.user_id == user.id and push.data["type"] == push_type]
+
+
+def list_rows(client, model):
+    with client.app.state.runtime.open_read_session() as session:
+        return session.scalars(select(model)).all()

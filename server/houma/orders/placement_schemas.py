@@ -15,7 +15,7 @@ MAX_LINE_OPTION_COUNT = 50
 class OrderLineCreate(ApiModel):
     item_id: UUID
     qty: Annotated[int, Field(ge=1, le=MAX_LINE_QTY)]
-    options: Annotated[list[Name], Field(max_length=MAX_LINE_OPTION_COUNT)] = []
+    options: list[Name] = Field(default_factory=list, max_length=MAX_LINE_OPTION_COUNT)
     note: Note | None = None
     expected_line_price_mad: Amount
 
