@@ -6,6 +6,7 @@ import click
 import uvicorn
 from pydantic import TypeAdapter, ValidationError
 from pydantic_settings import BaseSettings
+from sqlalchemy.exc import DBAPIError
 
 from houma.config import ProductionSettings, SmtpSettings
 from houma.logs import configure_logging
@@ -89,10 +90,15 @@ def create_admin(phone: str, name: str) -> None:
     """Make PHONE an administrator. NAME is used if the account does not exist yet."""
     settings = load_settings(ProductionSettings)
     runtime = Runtime(settings, create_services(settings))
-    with runtime.begin_transaction() as session:
-        user = lock_user_by_phone(session, phone) or create_user(session, phone, name)
-        grant_role(session, user, Role.ADMIN)
-    runtime.close_connections()
+    try:
+        with runtime.begin_transaction() as session:
+            user = lock_user_by_phone(session, phone) or create_user(session, phone, name)
+            grant_role(session, user, Role.ADMIN)
+    except DBAPIError as error:
+        remedy = "check DATABASE_URL and run `alembic upgrade head`"
+        raise click.ClickException(f"{remedy}: {error.orig}") from None
+    finally:
+        runtime.close_connections()
     click.echo(f"{user.name} ({phone}) is an administrator and can sign in from the app.")
 
 

@@ -54,3 +54,4 @@ def configure_logging(level: str) -> None:
     )
     # Below this level, Uvicorn logs client addresses and query strings.
     logging.basicConfig(level=LIBRARY_LOG_LEVEL, handlers=[handler], force=True)
+    logging.captureWarnings(True)

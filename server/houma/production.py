@@ -28,6 +28,7 @@ def create_production_app() -> FastAPI:
 
 
 def create_production_worker(settings: ProductionSettings) -> Celery:
-    # A receiver of this signal replaces Celery's own logging configuration.
-    signals.setup_logging.connect(lambda **_: configure_logging(settings.log_level), weak=False)
+    configure_logging(settings.log_level)
+    # Celery leaves logging alone if this signal has a receiver.
+    signals.setup_logging.connect(lambda **_: None, weak=False)
     return create_worker(settings, create_services(settings))

@@ -4,8 +4,8 @@ from enum import IntEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
+from fastapi import WebSocketException
 from pydantic import Field, TypeAdapter, ValidationError
-from starlette.exceptions import WebSocketException
 
 from houma.schemas import ApiModel
 
