@@ -52,8 +52,8 @@ class RequestContextMiddleware:
             logger.info(
                 "request",
                 method=scope["method"],
-                # The template only: paths and query strings hold ids and coordinates.
-                route=getattr(scope.get("route"), "path", None),
+                # The name only: paths and query strings hold ids and coordinates.
+                endpoint=getattr(scope.get("route"), "name", None),
                 status=status_code,
                 duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
             )

@@ -36,7 +36,6 @@ def reject_nul_character(text: str) -> str:
 
 
 # PostgreSQL cannot store U+0000, so every string in a request is one of these types.
-SafeText = Annotated[str, AfterValidator(reject_nul_character)]
 Name = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),

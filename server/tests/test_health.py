@@ -5,6 +5,8 @@ from sqlalchemy import make_url
 from dev.provisioning import connect_to_maintenance_database, get_database_name
 from houma import worker
 from houma.app import create_app
+from tests.factories import create_restaurant
+from tests.order_steps import place_order
 
 
 def sweep_nothing(runtime):
@@ -57,6 +59,10 @@ def test_one_failing_sweep_is_reported(client, run_sweeps):
 
 def test_unreachable_redis_is_reported(client_without_redis):
     assert list_failed_components(client_without_redis) == ["redis", "relay", "sweep"]
+
+
+def test_ordering_works_without_redis(client_without_redis, customer):
+    assert place_order(client_without_redis, customer, create_restaurant())["status"] == "placed"
 
 
 def test_unreachable_database_is_reported(runtime, closed_port):

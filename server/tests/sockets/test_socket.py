@@ -1,4 +1,3 @@
-import uuid
 from contextlib import ExitStack
 from datetime import timedelta
 
@@ -9,7 +8,8 @@ from houma.auth.tokens import issue_token
 from houma.realtime.events import AccountUpdatedEvent, CourierUpdatedEvent
 from houma.realtime.outbox import queue_access_check, queue_event
 from houma.restaurants.models import RestaurantMember
-from tests.factories import create_item, create_member, create_restaurant, create_user
+from tests.factories import create_member, create_restaurant, create_user
+from tests.order_steps import place_order
 
 
 @pytest.fixture
@@ -33,10 +33,7 @@ def restaurant(runtime):
 
 @pytest.fixture
 def order_id(client, customer, restaurant):
-    line = {"itemId": str(create_item(restaurant).id), "qty": 1, "expectedLinePriceMad": 45}
-    body = {"restaurantId": str(restaurant.id), "mode": "pickup", "expectedDeliveryFeeMad": 0}
-    headers = customer.headers | {"Idempotency-Key": str(uuid.uuid4())}
-    return client.post("/orders", json=body | {"lines": [line]}, headers=headers).json()["id"]
+    return place_order(client, customer, restaurant)["id"]
 
 
 def publish_event(runtime, **recipients):
