@@ -1,7 +1,7 @@
 """Base class and column types of the models, and the engine.
 
-Transactions take row locks in this order: user, order, courier, restaurant. A job offer changes
-only under the lock of its order.
+Transactions take row locks in this order: user, order, courier, restaurant, member. A job offer
+changes only under the lock of its order.
 """
 
 import enum

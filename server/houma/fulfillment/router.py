@@ -50,7 +50,7 @@ def update_order_dispatch(
     """Choose or change the staff driver, or switch to a platform courier."""
     with runtime.begin_transaction() as session:
         order = lock_order_as(session, order_id, user.id, Actor.RESTAURANT)
-        if body.dispatch == DispatchMode.SELF:
+        if body.dispatch == "self":
             use_own_driver(session, order, user.id, body.driver_id or user.id)
         elif order.dispatch is not DispatchMode.PLATFORM:
             action = OrderAction.USE_PLATFORM_COURIER

@@ -35,7 +35,8 @@ def change_status(
         return capacities[0]
     now = get_current_time()
     actor = select_actor_or_raise(order, capacities, request.status, now)
-    is_answer = actor is Actor.RESTAURANT and order.status is OrderStatus.PLACED
+    if actor is Actor.RESTAURANT and order.status is OrderStatus.PLACED:
+        reset_timeout_count(session, order.restaurant_id)
 
     if request.status is OrderStatus.ACCEPTED:
         apply_acceptance(session, order, user_id, request, now)
@@ -50,8 +51,6 @@ def change_status(
 
     if actor is Actor.RESTAURANT and request.sold_out_item_ids and not order.is_active:
         mark_items_sold_out(session, order.restaurant_id, request.sold_out_item_ids)
-    if is_answer:
-        reset_timeout_count(session, order.restaurant_id)
     return actor
 
 

@@ -2,33 +2,24 @@
 
 import hashlib
 from datetime import datetime, timedelta
-from decimal import Decimal
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, or_, select
+from sqlalchemy import bindparam, case, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from houma.addresses.models import Address
 from houma.clock import get_current_time
-from houma.errors import ApiError, ErrorCode, NotFoundError
-from houma.geometry import Coordinate, calculate_distance_km
+from houma.errors import ApiError, ErrorCode
 from houma.menus.models import MenuItem
 from houma.orders.models import Order, OrderCounter, OrderMode, OrderStatus
 from houma.orders.notifications import announce_new_order
 from houma.orders.placement_schemas import (
-    BelowMinimumOrderDetails,
     OrderCreate,
-    OutsideDeliveryAreaDetails,
 )
 from houma.orders.pricing import calculate_subtotal, price_basket_or_raise
-from houma.orders.snapshots import AddressSnapshot
+from houma.orders.terms import check_minimum_order, load_restaurant_and_terms
 from houma.orders.transitions import build_history_entry
-from houma.restaurants.models import Restaurant
-from houma.restaurants.opening import is_restaurant_open
 from houma.users.service import lock_user_or_raise
-from houma.zones.models import Zone
 
 ACCEPT_TIMEOUT = timedelta(minutes=10)
 OWNER_SMS_DELAY = timedelta(minutes=2)
@@ -39,15 +30,6 @@ LAST_ORDER_NUMBER = 9999
 SELECT_ACTIVE_OR_KEYED_ORDERS = select(Order.id, Order.idempotency_key, Order.request_digest).where(
     Order.customer_id == bindparam("customer_id"),
     or_(Order.completed_at.is_(None), Order.idempotency_key == bindparam("idempotency_key")),
-)
-SELECT_RESTAURANT_AND_ADDRESS = (
-    select(Restaurant, Zone, Address)
-    .join(Restaurant.zone)
-    .outerjoin(
-        Address,
-        and_(Address.id == bindparam("address_id"), Address.user_id == bindparam("customer_id")),
-    )
-    .where(Restaurant.id == bindparam("restaurant_id"))
 )
 SELECT_ITEMS = select(MenuItem).where(
     MenuItem.restaurant_id == bindparam("restaurant_id"), MenuItem.id.in_(bindparam("item_ids"))
@@ -66,12 +48,6 @@ ALLOCATE_ORDER_NUMBER = (
     )
     .returning(OrderCounter.last_number)
 )
-
-
-class DeliveryTerms(NamedTuple):
-    fee_mad: Decimal
-    address_snapshot: dict[str, object] | None
-    distance_km: float | None
 
 
 def place_order(
@@ -157,48 +133,3 @@ def build_order(session: Session, customer_id: UUID, request: OrderCreate, now: 
         accept_deadline_at=now + ACCEPT_TIMEOUT,
         owner_sms_due_at=now + OWNER_SMS_DELAY,
     )
-
-
-def load_restaurant_and_terms(
-    session: Session, customer_id: UUID, request: OrderCreate, now: datetime
-) -> tuple[Restaurant, DeliveryTerms]:
-    parameters = {
-        "restaurant_id": request.restaurant_id,
-        "address_id": request.address_id,
-        "customer_id": customer_id,
-    }
-    row = session.execute(SELECT_RESTAURANT_AND_ADDRESS, parameters).first()
-    if row is None:
-        raise NotFoundError("restaurant", request.restaurant_id)
-    restaurant, zone, address = row
-    if not is_restaurant_open(restaurant, now):
-        raise ApiError(ErrorCode.RESTAURANT_CLOSED, f"restaurant {restaurant.id} is closed")
-
-    if request.mode is OrderMode.PICKUP:
-        if not restaurant.pickup_enabled:
-            message = f"restaurant {restaurant.id} has pickupEnabled false"
-            raise ApiError(ErrorCode.PICKUP_UNAVAILABLE, message)
-        return restaurant, DeliveryTerms(Decimal(0), None, None)
-
-    if address is None:
-        raise NotFoundError("address", request.address_id)
-    distance_km = calculate_distance_km(restaurant.coordinate, Coordinate(address.lat, address.lng))
-    if distance_km > zone.radius_km:
-        raise ApiError(
-            ErrorCode.OUTSIDE_DELIVERY_AREA,
-            f"distance must be at most {zone.radius_km} km, got {distance_km:.2f}",
-            details=OutsideDeliveryAreaDetails(pickup_enabled=restaurant.pickup_enabled),
-        )
-    snapshot = AddressSnapshot.model_validate(address).model_dump(mode="json")
-    return restaurant, DeliveryTerms(Decimal(zone.delivery_fee_mad), snapshot, distance_km)
-
-
-def check_minimum_order(restaurant: Restaurant, subtotal_mad: Decimal) -> None:
-    if subtotal_mad < restaurant.min_order_mad:
-        raise ApiError(
-            ErrorCode.BELOW_MINIMUM_ORDER,
-            f"subtotalMad must be at least {restaurant.min_order_mad}, got {subtotal_mad}",
-            details=BelowMinimumOrderDetails(
-                min_order_mad=restaurant.min_order_mad, subtotal_mad=subtotal_mad
-            ),
-        )
