@@ -639,7 +639,7 @@ export const zOrderDispatchUpdate = z.object({
 export const zOrderLineCreate = z.object({
     itemId: z.uuid(),
     qty: z.int().gte(1).lte(20),
-    options: z.array(z.string().min(1).max(80)).max(50).optional().default([]),
+    options: z.array(z.string().min(1).max(80)).max(50).optional(),
     note: z.string().max(200).nullish(),
     expectedLinePriceMad: z.number().gte(0)
 });
