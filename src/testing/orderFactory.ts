@@ -41,7 +41,7 @@ export function createOrderRead(overrides: Partial<OrderRead> = {}): OrderRead {
     addressSnapshot: {
       label: 'Maison',
       text: 'Maârif, Casablanca',
-      building: '24, rue des Orangers',
+      details: '24, rue des Orangers',
       instructions: '',
       lat: 33.58,
       lng: -7.62,

@@ -29,12 +29,13 @@ function selectNewestOrder(cached: OrderRead | undefined, received: OrderRead): 
   const { courierPosition, courierLastSeenAt } = cached;
   const hasNewerCachedPosition =
     courierPosition !== null &&
-    cached.version === received.version &&
+    received.isActive &&
+    cached.courierId === received.courierId &&
     isNewerPosition(courierPosition, received.courierPosition);
   return hasNewerCachedPosition ? { ...received, courierPosition, courierLastSeenAt } : received;
 }
 
-function getListedOrders(data: OrderListData): OrderRead[] {
+export function getListedOrders(data: OrderListData): OrderRead[] {
   return 'pages' in data ? data.pages.flatMap(page => page.items) : data.items;
 }
 
@@ -44,6 +45,17 @@ function mapListedOrders(
 ): OrderListData {
   const mapList = (list: OrderList) => ({ ...list, items: list.items.map(mapOrder) });
   return 'pages' in data ? { ...data, pages: data.pages.map(mapList) } : mapList(data);
+}
+
+export function findListedOrder(
+  queryClient: QueryClient,
+  orderId: string,
+  capacity: Actor,
+): OrderRead | undefined {
+  return queryClient
+    .getQueriesData<OrderListData>({ queryKey: orderKeys.list(capacity) })
+    .flatMap(([, data]) => (data ? getListedOrders(data) : []))
+    .find(order => order.id === orderId);
 }
 
 /** The `structuralSharing` option of a query for one order. */

@@ -2,6 +2,9 @@ import type { Catalog } from '../Catalog';
 
 export const orders: Catalog<'orders'> = {
   title: 'الطلب رقم {{number}}',
+  call: 'الاتصال بـ {{name}}',
+  callFailed: 'تعذّر إجراء المكالمة. اتصل بالرقم {{phone}}.',
+  paidInCash: 'دُفع نقدًا',
   status: {
     placed: 'أُرسل',
     accepted: 'مقبول',
@@ -17,7 +20,7 @@ export const orders: Catalog<'orders'> = {
     item_sold_out: 'نفد أحد الأطباق',
     too_busy: 'الطلبات كثيرة حاليًا',
     closing: 'المطعم على وشك الإغلاق',
-    no_courier: 'لا يوجد موصِّل متاح',
+    no_courier: 'لا يوجد موصّل متاح',
     not_collected: 'لم يُستلم الطلب',
     customer_absent: 'الزبون غير موجود',
     customer_refused: 'رفض الزبون الطلب',
@@ -29,7 +32,7 @@ export const orders: Catalog<'orders'> = {
     self: 'ألغيتَ هذا الطلب.',
     customer: 'ألغى الزبون الطلب.',
     restaurant: 'ألغى المطعم الطلب.',
-    driver: 'ألغى الموصِّل الطلب.',
+    driver: 'ألغى الموصّل الطلب.',
     admin: 'ألغى فريق حومة الطلب.',
     system: 'أُلغي الطلب تلقائيًا.',
   },

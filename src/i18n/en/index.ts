@@ -13,7 +13,9 @@ import { delivery } from './delivery';
 import { discovery } from './discovery';
 import { errors } from './errors';
 import { menuEditor } from './menuEditor';
+import { orderHistory } from './orderHistory';
 import { orders } from './orders';
+import { reorder } from './reorder';
 import { restaurant } from './restaurant';
 import { settings } from './settings';
 import { shell } from './shell';
@@ -37,7 +39,9 @@ export const en = {
   discovery,
   errors,
   menuEditor,
+  orderHistory,
   orders,
+  reorder,
   restaurant,
   settings,
   shell,

@@ -2,6 +2,9 @@ import type { Catalog } from '../Catalog';
 
 export const orders: Catalog<'orders'> = {
   title: 'Order #{{number}}',
+  call: 'Call {{name}}',
+  callFailed: 'The call could not be started. Dial {{phone}}.',
+  paidInCash: 'Paid in cash',
   status: {
     placed: 'Placed',
     accepted: 'Accepted',

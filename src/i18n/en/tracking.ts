@@ -1,3 +1,92 @@
 import type { Catalog } from '../Catalog';
 
-export const tracking: Catalog<'tracking'> = {};
+export const tracking: Catalog<'tracking'> = {
+  title: 'Order tracking',
+  headline: {
+    placed: 'Order placed',
+    accepted: 'Order accepted',
+    preparing: 'Preparing your order',
+    ready: 'Your order is ready',
+    readyAtCounter: 'Ready to collect!',
+    lookingForCourier: 'Looking for a courier',
+    picked_up: 'Your order is on the way',
+    delivered: 'Order delivered',
+    collected: 'Order collected',
+    rejected: 'Order rejected',
+    cancelled: 'Order cancelled',
+  },
+  explanation: {
+    placed:
+      '{{restaurant}} has until {{deadline}} to accept it. Otherwise it is cancelled and you pay nothing.',
+    accepted: 'The kitchen is about to start.',
+    preparing: 'The restaurant is cooking your food.',
+    ready: 'The courier is about to pick it up.',
+    readyAtCounter: 'Give your number at the counter.',
+    lookingForCourier:
+      'Your order is ready. The arrival time will appear as soon as a courier accepts it.',
+    picked_up: 'The courier is heading to you.',
+    delivered: 'Thank you, and enjoy your meal!',
+    collected: 'Thank you, and enjoy your meal!',
+    rejected: 'You have nothing to pay.',
+    cancelled: 'You have nothing to pay.',
+  },
+  steps: {
+    placed: 'Placed',
+    accepted: 'Accepted',
+    preparing: 'Kitchen',
+    ready: 'Ready',
+    picked_up: 'On its way',
+    delivered: 'Delivered',
+    collected: 'Collected',
+  },
+  eta: {
+    delivery: 'Estimated arrival',
+    pickup: 'Ready around',
+  },
+  timing: {
+    delivery: 'Arrives around {{time}}',
+    pickup: 'Ready around {{time}}',
+    awaitingAnswer: 'Awaiting an answer',
+    atCounter: 'Collect at the counter',
+  },
+  pickupNumber: 'Your number',
+  map: {
+    label: 'Delivery map',
+    recenter: 'Recentre the map',
+  },
+  courier: {
+    verified: 'Verified courier',
+    ownDriver: 'The restaurant’s driver',
+    lastSeen: 'Last seen {{timeAgo}}',
+    unavailable: 'Live tracking is unavailable. You can call the courier.',
+  },
+  cash: {
+    title: 'Cash to pay',
+    delivery: 'On delivery',
+    pickup: 'At the counter',
+    changeFor: 'Change for {{amount}}',
+  },
+  details: 'Order details',
+  connectionLost: 'No connection. Tracking will resume by itself.',
+  directionsFailed: 'No maps app could be opened.',
+  cancel: {
+    action: 'Cancel order',
+    title: 'Cancel this order?',
+    message: '{{restaurant}} has not accepted it yet. Cancelling is free.',
+    confirm: 'Yes, cancel',
+    keep: 'Keep my order',
+    conflict: 'The restaurant has just answered, so the order can no longer be cancelled.',
+    tooLateTitle: 'Order already accepted',
+    tooLateMessage:
+      '{{restaurant}} accepted it just before you cancelled. To cancel it anyway, call the restaurant.',
+    understood: 'Got it',
+  },
+  otherRestaurants: 'See other restaurants',
+  backToHome: 'Back to Home',
+  viewReceipt: 'View receipt',
+  notFound: {
+    title: 'Order not found',
+    message: 'This link matches no order of your account.',
+    action: 'See my orders',
+  },
+};

@@ -1,5 +1,8 @@
 export const orders = {
   title: 'Commande n°\u00A0{{number}}',
+  call: 'Appeler {{name}}',
+  callFailed: 'Impossible de lancer l’appel. Composez le {{phone}}.',
+  paidInCash: 'Payé en espèces',
   status: {
     placed: 'Envoyée',
     accepted: 'Acceptée',

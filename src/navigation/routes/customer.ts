@@ -4,4 +4,5 @@ export type CustomerParamList = {
   Restaurant: { restaurantId: string };
   Checkout: undefined;
   Tracking: { orderId: string };
+  Receipt: { orderId: string };
 };

@@ -1,0 +1,20 @@
+import type { Catalog } from '../Catalog';
+
+export const reorder: Catalog<'reorder'> = {
+  action: 'أعد الطلب',
+  title: 'إعادة الطلب',
+  changesTitle: 'ما تغيّر منذ طلبك',
+  changes: {
+    unavailable: 'لم يعد متوفرًا',
+    optionRemoved: 'الإضافة {{option}} لم تعد متاحة',
+    price: '{{current}} بدل {{previous}}',
+    pickupUnavailable: 'لم يعد متاحًا: سيتم توصيل الطلب',
+  },
+  total: 'المجموع اليوم',
+  replaceWarning: 'سيتم استبدال سلتك من {{restaurant}} ({{items}}).',
+  fill: 'املأ السلة',
+  replace: 'استبدل السلة',
+  nothingAvailable: 'لا يتوفر اليوم أي طبق من هذا الطلب.',
+  viewMenu: 'عرض القائمة',
+  restaurantGone: 'هذا المطعم لم يعد متاحًا على حومة.',
+};
