@@ -1,4 +1,4 @@
-import { Badge, Button, Card, type IconName, ListRow, Text } from '../../components';
+import { Badge, Button, Card, IconCircle, type IconName, Row, Text } from '../../components';
 
 type Props = {
   icon: IconName;
@@ -11,18 +11,17 @@ type Props = {
 export function SettingCard({ icon, title, status, remedy }: Props) {
   return (
     <Card>
-      <ListRow
-        isDense
-        icon={icon}
-        title={title}
-        end={
+      <Row gap="md">
+        <IconCircle icon={icon} />
+        <Row isFlexible isWrapping justify="space-between">
+          <Text variant="label">{title}</Text>
           <Badge
             label={status}
             tone={remedy ? 'warning' : 'success'}
             icon={remedy ? 'alert-outline' : 'check'}
           />
-        }
-      />
+        </Row>
+      </Row>
       {remedy && (
         <>
           <Text variant="bodySmall" color="textSecondary">

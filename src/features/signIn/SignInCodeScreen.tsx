@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { type ComponentRef, useRef, useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 
 import { type ApiError, hasErrorCode } from '../../api/ApiError';
 import { getErrorMessage } from '../../api/errorMessages';
@@ -66,12 +66,19 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   const { phone, destination } = route.params;
   const [code, setCode] = useState('');
   const [isNewUser, setIsNewUser] = useState(false);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const nameForm = useNameForm('');
   const verification = useVerifyCode(phone, destination);
   const { error, isPending } = verification;
   const codeError = getCodeErrorMessage(error);
   const hasOtherError = error !== null && !codeError && error.code !== 'name_required';
   const canSubmit = code.length === CODE_LENGTH && codeError === undefined;
+
+  function revealNameField() {
+    if (isNewUser) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
 
   function verifyCode(completeCode: string) {
     verification.mutate(
@@ -105,7 +112,12 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   return (
     <Screen background="surface">
       <ScreenHeader onBack={navigation.goBack} />
-      <ScreenContent contentContainerStyle={styles.content}>
+      <ScreenContent
+        ref={scrollViewRef}
+        onLayout={revealNameField}
+        onContentSizeChange={revealNameField}
+        contentContainerStyle={styles.content}
+      >
         <CodeHeading phone={phone} />
         <Column gap="md">
           <CodeField code={code} error={codeError} onChange={changeCode} />
@@ -122,7 +134,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
                 {t('name.message')}
               </Text>
             </Column>
-            <NameField control={nameForm.control} onSubmit={submitForm} />
+            <NameField autoFocus control={nameForm.control} onSubmit={submitForm} />
           </>
         )}
       </ScreenContent>

@@ -1,56 +1,40 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { type ComponentRef, useRef } from 'react';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import {
   Banner,
-  BrandGradient,
   Button,
   Column,
-  FormTextField,
-  IconButton,
   LightStatusBar,
-  Logo,
   Row,
   Screen,
   ScreenFooter,
   Text,
   TextButton,
+  TextField,
 } from '../../components';
 import type { ScreenProps } from '../../lib/navigation';
-import { COUNTRY_CALLING_CODE, normalizePhone } from '../../lib/phone';
+import { COUNTRY_CALLING_CODE, formatNationalPhone, normalizePhone } from '../../lib/phone';
 import { colors, radius, spacing } from '../../theme';
 import { useRequestCode } from './codeRequest';
+import { SignInHeader } from './SignInHeader';
 
 const MAX_TYPED_PHONE_LENGTH = 30;
 
-function SignInHeader({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation(['signIn', 'common']);
-  const top = useSafeAreaInsets().top + spacing.sm;
-  return (
-    <BrandGradient style={[styles.header, { paddingTop: top + spacing.sm }]}>
-      <Logo />
-      <Text variant="headline" color="textInverse">
-        {t('brandName')}
-      </Text>
-      <Row style={[styles.closeButton, { top }]}>
-        <IconButton
-          icon="close"
-          tone="surface"
-          accessibilityLabel={t('common:actions.close')}
-          onPress={onClose}
-        />
-      </Row>
-    </BrandGradient>
-  );
+/** Groups the digits of a complete number. Grouping a partial one would move the caret. */
+function formatTypedPhone(text: string): string {
+  const phone = normalizePhone(text);
+  return phone === null ? text : formatNationalPhone(phone);
 }
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('signIn');
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const requestCode = useRequestCode();
   const phoneSchema = z
     .string()
@@ -60,6 +44,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
     defaultValues: { phone: '' },
     resolver: zodResolver(z.object({ phone: phoneSchema })),
   });
+  const { field, fieldState } = useController({ control, name: 'phone' });
 
   const submitPhone = handleSubmit(({ phone }) =>
     requestCode.mutate(phone, {
@@ -70,7 +55,13 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   return (
     <Screen background="surface">
       <LightStatusBar />
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        ref={scrollViewRef}
+        // On a small phone, the keyboard leaves no room for both the header and the field.
+        onLayout={() => scrollViewRef.current?.scrollToEnd()}
+      >
         <SignInHeader onClose={navigation.goBack} />
         <Column gap="lg" style={styles.panel}>
           <Column gap="xs">
@@ -80,9 +71,11 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
             <Text color="textSecondary">{t('phone.message')}</Text>
           </Column>
           <Column gap="xs">
-            <FormTextField
-              control={control}
-              name="phone"
+            <TextField
+              ref={field.ref}
+              value={field.value}
+              onChangeText={text => field.onChange(formatTypedPhone(text))}
+              error={fieldState.error?.message}
               label={t('phone.label')}
               isLabelHidden
               prefix={COUNTRY_CALLING_CODE}
@@ -113,8 +106,6 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', paddingBottom: radius.sheet + spacing.lg },
-  closeButton: { position: 'absolute', start: spacing.lg },
   panel: {
     marginTop: -radius.sheet,
     paddingTop: spacing.xl,

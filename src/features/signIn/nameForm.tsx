@@ -17,9 +17,9 @@ export function useNameForm(name: string): UseFormReturn<NameValues> {
   });
 }
 
-type NameFieldProps = { control: Control<NameValues>; onSubmit: () => void };
+type NameFieldProps = { control: Control<NameValues>; autoFocus?: boolean; onSubmit: () => void };
 
-export function NameField({ control, onSubmit }: NameFieldProps) {
+export function NameField({ control, autoFocus, onSubmit }: NameFieldProps) {
   const { t } = useTranslation('signIn');
   return (
     <FormTextField
@@ -28,7 +28,7 @@ export function NameField({ control, onSubmit }: NameFieldProps) {
       label={t('name.label')}
       autoCapitalize="words"
       autoComplete="name"
-      autoFocus
+      autoFocus={autoFocus}
       maxLength={MAX_NAME_LENGTH}
       returnKeyType="done"
       onSubmitEditing={() => onSubmit()}

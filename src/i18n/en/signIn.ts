@@ -4,7 +4,7 @@ export const signIn: Catalog<'signIn'> = {
   brandName: 'houma',
   phone: {
     title: 'Your number',
-    message: 'Get a code by SMS to order. Your basket is kept.',
+    message: 'Get a code by SMS to order.\nYour basket is kept.',
     label: 'Phone number',
     invalid: 'Enter a Moroccan mobile number, starting with 06 or 07.',
     submit: 'Get the code',

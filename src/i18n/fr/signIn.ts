@@ -2,9 +2,9 @@ export const signIn = {
   brandName: 'houma',
   phone: {
     title: 'Votre numéro',
-    message: 'Recevez un code par SMS pour commander. Votre panier est conservé.',
+    message: 'Recevez un code par SMS pour commander.\nVotre panier est conservé.',
     label: 'Numéro de téléphone',
-    invalid: 'Saisissez un numéro de mobile marocain, en 06 ou 07.',
+    invalid: 'Saisissez un mobile marocain, en 06 ou 07.',
     submit: 'Recevoir le code',
     privacy: 'Comment nous utilisons votre numéro',
   },
