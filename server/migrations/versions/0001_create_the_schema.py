@@ -113,6 +113,7 @@ def upgrade() -> None:
         "restaurants",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
         sa.Column("address_text", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
@@ -177,6 +178,21 @@ def upgrade() -> None:
         postgresql_using="gist",
         postgresql_where="verification = 'verified' AND is_open AND NOT is_suspended",
     )
+    op.create_index(
+        op.f("ix_restaurants_name_search_vector"),
+        "restaurants",
+        ["name_search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_restaurants_pending",
+        "restaurants",
+        ["applied_at", "id"],
+        unique=False,
+        postgresql_where="verification = 'pending'",
+    )
+    op.create_index(op.f("ix_restaurants_phone"), "restaurants", ["phone"], unique=False)
     op.create_index(
         op.f("ix_restaurants_search_vector"),
         "restaurants",
