@@ -11,9 +11,9 @@ from sqlalchemy.orm import joinedload
 from houma.admin.schemas import AdminRestaurantSummary, AdminSearchResult, AdminUserSummary
 from houma.pagination import PAGE_SIZE
 from houma.restaurants.models import Restaurant
-from houma.restaurants.search_terms import build_search_query, split_words
 from houma.runtime import AppRuntime
 from houma.schemas import MAX_NAME_LENGTH
+from houma.search.terms import build_search_query, split_words
 from houma.users.models import User
 
 NATIONAL_NUMBER_LENGTH = 9

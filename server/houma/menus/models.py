@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from houma.database import Base, PrimaryKey
-from houma.restaurants.search_terms import build_search_vector
+from houma.search.terms import build_search_vector
 
 
 class Photo(Base):

@@ -39,7 +39,7 @@ SELECT_MENU = (
 )
 
 
-def build_item(item: MenuItem | Row[Any]) -> MenuItemRead:
+def build_item(item: MenuItem | Row[*tuple[Any, ...]]) -> MenuItemRead:
     return MenuItemRead.model_validate(
         {
             "id": item.id,

@@ -15,7 +15,7 @@ from houma.restaurants import nearby_queries
 from houma.restaurants.opening import build_open_parameters
 from houma.restaurants.presentation import build_summary
 from houma.restaurants.schemas import MatchedDish, RestaurantFilter, RestaurantPage
-from houma.restaurants.search_terms import build_search_query
+from houma.search.terms import build_search_query
 
 DISTANCE_CURSOR: CursorCodec[tuple[float, UUID]] = CursorCodec(
     TypeAdapter(tuple[FiniteFloat, UUID])
@@ -23,7 +23,9 @@ DISTANCE_CURSOR: CursorCodec[tuple[float, UUID]] = CursorCodec(
 FIRST_PAGE_KEY = (-1.0, UUID(int=0))
 
 
-def fetch_rows(connection: Connection, parameters: dict[str, Any]) -> Sequence[Row[Any]]:
+def fetch_rows(
+    connection: Connection, parameters: dict[str, Any]
+) -> Sequence[Row[*tuple[Any, ...]]]:
     is_search = parameters["search_query"] is not None
     if parameters["restaurant_ids"] is not None:
         statement = nearby_queries.SEARCH_BY_IDS if is_search else nearby_queries.SELECT_BY_IDS
@@ -67,8 +69,8 @@ def find_restaurants(connection: Connection, filters: RestaurantFilter) -> Resta
         "search_query": search_query,
     }
     rows, next_cursor = DISTANCE_CURSOR.split_page(
-        fetch_rows(connection, parameters), lambda row: (row.sort_distance, row.id)
+        fetch_rows(connection, parameters), lambda row: (row.distance_km, row.id)
     )
     dishes = find_matched_dishes(connection, [row.id for row in rows], search_query)
-    items = [build_summary(row, origin, dishes.get(row.id)) for row in rows]
+    items = [build_summary(row, dishes.get(row.id)) for row in rows]
     return RestaurantPage(items=items, next_cursor=next_cursor)

@@ -3,7 +3,7 @@ from sqlalchemy.orm import Session
 
 from houma.menus.models import MenuCategory, MenuItem
 from houma.restaurants.models import Restaurant
-from houma.restaurants.search_terms import build_search_vector
+from houma.search.terms import build_search_vector
 
 SUMMARY_CATEGORY_COUNT = 3
 

@@ -5,19 +5,13 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
-from sqlalchemy.dialects.postgresql import (
-    ARRAY,
-    INT4MULTIRANGE,
-    JSONB,
-    TSVECTOR,
-    MultiRange,
-    Range,
-)
+from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, TSVECTOR, Range
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from houma.database import Base, CreationTime, PrimaryKey, build_position_column
 from houma.geometry import Coordinate
 from houma.restaurants.hours import MinuteRange, StoredInterval, StoredSchedule, build_hours_ranges
+from houma.search.terms import build_search_vector
 from houma.users.models import User, Verification
 from houma.zones.models import Zone
 
@@ -35,11 +29,11 @@ class MemberRole(StrEnum):
     STAFF = "staff"
 
 
-def to_multirange(ranges: list[MinuteRange]) -> MultiRange[int]:
-    return MultiRange(Range(start, end) for start, end in ranges)
+def to_multirange(ranges: list[MinuteRange]) -> list[Range[int]]:
+    return [Range(start, end) for start, end in ranges]
 
 
-def build_minutes_column() -> Mapped[MultiRange[int]]:
+def build_minutes_column() -> Mapped[list[Range[int]]]:
     return mapped_column(INT4MULTIRANGE, server_default="{}", deferred=True)
 
 
@@ -58,12 +52,21 @@ class Restaurant(Base):
             postgresql_where=LISTED_CONDITION,
         ),
         Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+        Index(None, "name_search_vector", postgresql_using="gin"),
+        Index(
+            "ix_restaurants_pending",
+            "applied_at",
+            "id",
+            postgresql_where="verification = 'pending'",
+        ),
     )
 
     id: Mapped[PrimaryKey]
     name: Mapped[str]
+    # For the administrator's search, which ignores dishes.
+    name_search_vector: Mapped[str] = mapped_column(TSVECTOR, server_default="", deferred=True)
     address_text: Mapped[str]
-    phone: Mapped[str]
+    phone: Mapped[str] = mapped_column(index=True)
     lat: Mapped[float]
     lng: Mapped[float]
     position: Mapped[str] = build_position_column("lat", "lng")
@@ -81,9 +84,9 @@ class Restaurant(Base):
     hours: Mapped[list[StoredInterval]] = mapped_column(JSONB, default=list)
     dated_schedules: Mapped[list[StoredSchedule]] = mapped_column(JSONB, default=list)
     # Derived from the two columns above: see `HoursRanges`.
-    weekly_open_minutes: Mapped[MultiRange[int]] = build_minutes_column()
-    dated_minutes: Mapped[MultiRange[int]] = build_minutes_column()
-    dated_open_minutes: Mapped[MultiRange[int]] = build_minutes_column()
+    weekly_open_minutes: Mapped[list[Range[int]]] = build_minutes_column()
+    dated_minutes: Mapped[list[Range[int]]] = build_minutes_column()
+    dated_open_minutes: Mapped[list[Range[int]]] = build_minutes_column()
 
     pickup_enabled: Mapped[bool] = mapped_column(default=True)
     self_delivery_enabled: Mapped[bool] = mapped_column(default=False)
@@ -109,6 +112,11 @@ class Restaurant(Base):
     @property
     def is_auto_closed(self) -> bool:
         return not self.is_open and self.consecutive_timeout_count >= AUTO_CLOSE_TIMEOUT_COUNT
+
+    @validates("name")
+    def derive_name_search_vector(self, _: str, name: str) -> str:
+        self.name_search_vector = build_search_vector([name])
+        return name
 
     @validates("hours", "dated_schedules")
     def derive_minute_columns(self, key: str, value: list[Any]) -> list[Any]:

@@ -48,8 +48,6 @@ ROW_LIMIT = literal_column(str(PAGE_SIZE + 1), Integer)
 LIST_COLUMNS = (
     Restaurant.id,
     Restaurant.name,
-    Restaurant.lat,
-    Restaurant.lng,
     Restaurant.category_names,
     Restaurant.cover_photo_id,
     Restaurant.pickup_enabled,
@@ -58,13 +56,13 @@ LIST_COLUMNS = (
 )
 
 
-def select_candidates(distance: ColumnElement[float]) -> Select[Any]:
+def select_candidates(distance: ColumnElement[float]) -> Select[*tuple[Any, ...]]:
     """Select the open restaurants after the cursor that serve the origin in the chosen mode."""
     radius_km = select(Zone.radius_km).where(Zone.id == Restaurant.zone_id).scalar_subquery()
     is_delivering = and_(bindparam("is_delivery", type_=Boolean), distance <= radius_km)
     cursor = tuple_(bindparam("cursor_distance", type_=Float), bindparam("cursor_id", type_=Uuid))
     return select(
-        *LIST_COLUMNS, Restaurant.zone_id, Restaurant.search_vector, distance.label("sort_distance")
+        *LIST_COLUMNS, Restaurant.zone_id, Restaurant.search_vector, distance.label("distance_km")
     ).where(
         text(LISTED_CONDITION),
         tuple_(distance, Restaurant.id) > cursor,
@@ -87,22 +85,22 @@ def select_nearest(row_count: int) -> Subquery:
     )
 
 
-def select_page(candidates: Subquery, *conditions: ColumnElement[bool]) -> Select[Any]:
+def select_page(candidates: Subquery, *conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
     return (
         select(
             *(candidates.c[column.key] for column in LIST_COLUMNS),
-            candidates.c.sort_distance,
+            candidates.c.distance_km,
             Zone.delivery_fee_mad,
             Zone.radius_km,
         )
         .join_from(candidates, Zone, Zone.id == candidates.c.zone_id)
-        .where(candidates.c.sort_distance <= MAX_DISTANCE_KM, *conditions)
-        .order_by(candidates.c.sort_distance, candidates.c.id)
+        .where(candidates.c.distance_km <= MAX_DISTANCE_KM, *conditions)
+        .order_by(candidates.c.distance_km, candidates.c.id)
         .limit(ROW_LIMIT)
     )
 
 
-def select_filtered_page(*conditions: ColumnElement[bool]) -> Select[Any]:
+def select_filtered_page(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
     return select_page(select_candidates(COMPUTED_DISTANCE).where(*conditions).subquery())
 
 

@@ -28,10 +28,9 @@ def estimate_delivery(distance_km: float, radius_km: float, prep_min: int) -> De
 
 
 def build_summary(
-    row: Row[Any], origin: Coordinate, matched_dish: MatchedDish | None
+    row: Row[*tuple[Any, ...]], matched_dish: MatchedDish | None
 ) -> RestaurantSummary:
-    distance_km = calculate_distance_km(origin, Coordinate(row.lat, row.lng))
-    delivery_eta = estimate_delivery(distance_km, row.radius_km, row.avg_prep_min)
+    delivery_eta = estimate_delivery(row.distance_km, row.radius_km, row.avg_prep_min)
     return RestaurantSummary(
         id=row.id,
         name=row.name,
@@ -43,8 +42,8 @@ def build_summary(
         min_order_mad=row.min_order_mad,
         avg_prep_min=row.avg_prep_min,
         delivery_eta=delivery_eta,
-        distance_km=round(distance_km, DISTANCE_DECIMALS),
-        is_nearby=distance_km <= NEARBY_DISTANCE_KM,
+        distance_km=round(row.distance_km, DISTANCE_DECIMALS),
+        is_nearby=row.distance_km <= NEARBY_DISTANCE_KM,
         delivery_available=delivery_eta is not None,
         matched_dish=matched_dish,
     )

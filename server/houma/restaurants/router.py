@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 from sqlalchemy.orm import joinedload
 
 from houma.clock import get_current_time
@@ -19,12 +19,14 @@ from houma.schemas import Latitude, Longitude
 router = APIRouter(prefix="/restaurants", tags=["restaurants"])
 
 
-@router.get("")
+@router.get("", response_model=RestaurantPage)
 def list_restaurants(
     runtime: AppRuntime, filters: Annotated[RestaurantFilter, Query()]
-) -> RestaurantPage:
+) -> Response:
     with runtime.open_read_session() as session:
-        return find_restaurants(session.connection(), filters)
+        page = find_restaurants(session.connection(), filters)
+    # A returned model would be validated again, in a second trip through the thread pool.
+    return Response(page.model_dump_json(), media_type="application/json")
 
 
 @router.get("/{restaurantId}")

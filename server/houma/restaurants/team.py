@@ -53,6 +53,7 @@ def add_member(session: Session, restaurant_id: UUID, locked_user: User, role: M
 
 def lock_member_or_raise(session: Session, restaurant_id: UUID, user_id: UUID) -> RestaurantMember:
     """Lock the member against assignment to a delivery, then the team against other changes."""
+    lock_user_or_raise(session, user_id)
     member = session.get(RestaurantMember, user_id, with_for_update=True, populate_existing=True)
     if member is None or member.restaurant_id != restaurant_id:
         raise NotFoundError("member", user_id)
@@ -82,7 +83,6 @@ def change_member_role(
 
 
 def remove_member(session: Session, restaurant_id: UUID, user_id: UUID) -> None:
-    user = lock_user_or_raise(session, user_id)
     member = lock_member_or_raise(session, restaurant_id, user_id)
     check_other_owner_exists(session, member)
     is_delivering = exists().where(
@@ -93,6 +93,6 @@ def remove_member(session: Session, restaurant_id: UUID, user_id: UUID) -> None:
     if session.scalar(select(is_delivering)):
         raise ApiError(ErrorCode.MEMBER_ON_DELIVERY, f"user {user_id} has an active delivery")
     session.delete(member)
-    revoke_role(session, user, Role.RESTAURANT)
+    revoke_role(session, member.user, Role.RESTAURANT)
     queue_access_check(session, user_id)
     queue_restaurant_update(session, restaurant_id)

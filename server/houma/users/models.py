@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from houma.database import Base, CreationTime, PrimaryKey, list_enum_values
-from houma.restaurants.search_terms import build_search_vector
+from houma.search.terms import build_search_vector
 
 
 class Role(StrEnum):

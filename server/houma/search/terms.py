@@ -5,7 +5,7 @@ import unicodedata
 from collections import defaultdict
 from collections.abc import Sequence
 
-from houma.restaurants.synonyms import SYNONYM_GROUPS
+from houma.search.synonyms import SYNONYM_GROUPS
 
 MAX_QUERY_WORDS = 6
 MIN_SYNONYM_PREFIX_LENGTH = 3
