@@ -14,7 +14,8 @@ export type MapRoute = { id: string; from: Coordinate; to: Coordinate; isCurrent
 
 export type MapCamera =
   | { type: 'fit'; coordinates: Coordinate[] }
-  | { type: 'center'; coordinate: Coordinate; spanKm: number };
+  /** A new `revision` returns to the same `coordinate` after the user has panned. */
+  | { type: 'center'; coordinate: Coordinate; spanKm: number; revision?: number };
 
 export type DeliveryMapProps = {
   /** Applied on mount and whenever its values change; the user can pan in between. */

@@ -33,7 +33,7 @@ export function DeliveryMap({
   const wasTouched = useRef(false);
   const region = getCameraRegion(camera);
   const padding = getMapPadding(insets, height);
-  const cameraKey = JSON.stringify([region, padding]);
+  const cameraKey = JSON.stringify([camera, padding]);
   const canMoveCamera = isReady && height > 0;
 
   const moveCamera = useEffectEvent(() => {

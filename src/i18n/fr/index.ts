@@ -12,6 +12,7 @@ import { courier } from './courier';
 import { delivery } from './delivery';
 import { discovery } from './discovery';
 import { errors } from './errors';
+import { location } from './location';
 import { menuEditor } from './menuEditor';
 import { orderHistory } from './orderHistory';
 import { orders } from './orders';
@@ -38,6 +39,7 @@ export const fr = {
   delivery,
   discovery,
   errors,
+  location,
   menuEditor,
   orderHistory,
   orders,
