@@ -1,4 +1,5 @@
 from decimal import Decimal
+from typing import Any
 
 from fastapi import APIRouter
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
@@ -26,7 +27,7 @@ def count_rows(condition: ColumnElement[bool]) -> ScalarSelect[int]:
 def get_admin_overview(runtime: AppRuntime) -> AdminOverview:
     today = build_period(PeriodUnit.DAY)
     is_fulfilled = Order.status.in_(PAID_STATUSES)
-    columns = {
+    columns: dict[str, ColumnElement[Any]] = {
         "completed_order_count": func.count().filter(is_fulfilled),
         "cancelled_order_count": func.count().filter(Order.status == OrderStatus.CANCELLED),
         "rejected_order_count": func.count().filter(Order.status == OrderStatus.REJECTED),

@@ -49,7 +49,7 @@ def check_amount_is_due(session: Session, draft: PaymentDraft) -> None:
     due_mad = get_due_amount(
         session, courier_id=draft.courier_id, restaurant_id=draft.restaurant_id
     )
-    if not min(due_mad, 0) <= draft.amount_mad <= max(due_mad, 0):
+    if not min(due_mad, Decimal(0)) <= draft.amount_mad <= max(due_mad, Decimal(0)):
         raise ApiError(
             ErrorCode.PAYMENT_EXCEEDS_BALANCE,
             f"{draft.kind} of {abs(draft.amount_mad)} is not covered by dueMad {due_mad}",

@@ -4,6 +4,7 @@ from uuid import uuid4
 from houma.clock import get_current_time
 from houma.orders.models import DispatchMode, Order, OrderMode, OrderStatus
 from tests.factories import save_row
+from tests.order_steps import read_json
 
 
 def create_past_order(restaurant, courier=None, *, subtotal_mad=77, fee_mad=10, **values):
@@ -69,9 +70,7 @@ def post_adjustment(client, admin, restaurant, courier, amount_mad, *, key=None)
 
 
 def get_json(client, path, user, **params):
-    response = client.get(path, params=params, headers=user.headers)
-    assert response.status_code == 200, response.text
-    return response.json()
+    return read_json(client.get(path, params=params, headers=user.headers))
 
 
 def get_earnings(client, courier, **params):
@@ -85,7 +84,3 @@ def read_all_pages(client, path, user, **params):
         page = get_json(client, path, user, cursor=page["nextCursor"], **params)
         items += page["items"]
     return items
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -7,13 +7,13 @@ from tests.cash.support import (
     add_key,
     create_past_order,
     get_earnings,
-    get_error,
     post_adjustment,
     post_payment,
     post_refund,
     read_all_pages,
 )
 from tests.factories import create_admin, create_restaurant
+from tests.order_steps import get_refusal
 
 
 @pytest.fixture(autouse=True)
@@ -60,13 +60,13 @@ def test_key_cannot_record_another_amount(client, restaurant, courier):
 
     response = post_payment(client, restaurant, courier, 30, key="k")
 
-    assert get_error(response) == (409, "payment_key_reused")
+    assert get_refusal(response) == (409, "payment_key_reused")
 
 
 def test_payment_cannot_exceed_the_amount_due(client, restaurant, courier):
     response = post_payment(client, restaurant, courier, 77.01)
 
-    assert get_error(response) == (409, "payment_exceeds_balance")
+    assert get_refusal(response) == (409, "payment_exceeds_balance")
 
 
 @pytest.mark.parametrize("amount_mad", [0, -5, 12.505, 1e30, "NaN"])
@@ -81,7 +81,7 @@ def test_courier_cannot_record_own_payment(client, restaurant, courier):
 def test_refund_needs_a_debt_of_the_restaurant(client, restaurant, courier):
     response = post_refund(client, restaurant, courier, 1)
 
-    assert get_error(response) == (409, "payment_exceeds_balance")
+    assert get_refusal(response) == (409, "payment_exceeds_balance")
 
 
 def test_adjustment_corrects_a_payment_without_changing_it(client, restaurant, courier):
