@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 
 export * from './api';
+export * from './basket';
 export * from './factories';
 export * from './fixtures';
 export * from './orders';

@@ -45,15 +45,14 @@ const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 // Required here because the libraries look up their native modules on import.
 require('../../index');
 
-test('launches index.js with the real adapters and opens the first customer tab', async () => {
+test('launches index.js with the real adapters and reaches Home', async () => {
   notifee.getInitialNotification.mockResolvedValue(null);
   installApiStub({ 'GET /restaurants': { items: [], nextCursor: null } }, () => true);
   const [componentName, getComponent] = registerComponent.mock.lastCall;
   const Root = getComponent();
   await render(<Root />);
 
-  const [firstTab] = await screen.findAllByRole('tab');
-  expect(firstTab).toBeSelected();
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   expect(componentName).toBe('main');
   expect(NATIVE_MODULES.RNKeychainManager.getGenericPasswordForOptions).toHaveBeenCalled();
   expect(NATIVE_MODULES.RNBackgroundGeolocation.ready).toHaveBeenCalledTimes(1);

@@ -1,12 +1,24 @@
 import { AccountScreen } from '../features/account/AccountScreen';
+import { BasketDetailsScreen, BasketScreen } from '../features/basket/BasketScreen';
+import { useBasketItemCount } from '../features/basket/basketStore';
+import { HomeScreen } from '../features/discovery/HomeScreen';
+import { LocalityPickerScreen } from '../features/discovery/LocalityPickerScreen';
+import { RestaurantScreen } from '../features/menu/RestaurantScreen';
 import { TrackingScreen } from '../features/tracking/TrackingScreen';
 import { Stack, STACK_SCREEN_OPTIONS, Tab } from './navigators';
 import { RoleTabs } from './RoleTabs';
 import { sharedScreens } from './sharedScreens';
 
 function CustomerTabs() {
+  const basketItemCount = useBasketItemCount();
   return (
     <RoleTabs>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen
+        name="Basket"
+        component={BasketScreen}
+        options={{ tabBarBadge: basketItemCount || undefined }}
+      />
       <Tab.Screen name="Account" component={AccountScreen} />
     </RoleTabs>
   );
@@ -16,6 +28,9 @@ export function CustomerNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={CustomerTabs} />
+      <Stack.Screen name="LocalityPicker" component={LocalityPickerScreen} />
+      <Stack.Screen name="Restaurant" component={RestaurantScreen} />
+      <Stack.Screen name="BasketDetails" component={BasketDetailsScreen} />
       <Stack.Screen name="Tracking" component={TrackingScreen} />
       {sharedScreens}
     </Stack.Navigator>

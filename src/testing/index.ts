@@ -1,5 +1,13 @@
 export { replyWithError, replyWithFailure, replyWithHeaders } from './apiStub';
 export type { ApiStubs, StubbedRequest } from './apiStub';
+export {
+  createBasket,
+  createBasketLine,
+  createMenu,
+  createMenuItem,
+  createRestaurantDetails,
+  createRestaurantSummary,
+} from './catalogFactories';
 export { createId, createUser } from './factories';
 export { createOrderLine, createOrderRead } from './orderFactory';
 export { renderScreen, renderWithProviders } from './renderScreen';

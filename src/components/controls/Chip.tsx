@@ -1,12 +1,12 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 
-type ChipProps = Pick<ViewProps, 'onLayout'> & {
+type ChipProps = {
   label: string;
   isSelected: boolean;
   onPress: () => void;
@@ -15,7 +15,7 @@ type ChipProps = Pick<ViewProps, 'onLayout'> & {
   role?: 'radio' | 'checkbox';
 };
 
-export function Chip({ label, isSelected, onPress, icon, role = 'radio', onLayout }: ChipProps) {
+export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipProps) {
   const foreground = isSelected ? 'textInverse' : 'textPrimary';
   return (
     <Touchable
@@ -23,7 +23,6 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio', onLayou
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
@@ -47,24 +46,6 @@ export function ChipGroup({ accessibilityLabel, children }: ChipGroupProps) {
   );
 }
 
-/** Any number of chips on one scrolling line, with the screen margin at both ends. */
-export function ChipRow({
-  children,
-  ref,
-}: Pick<ComponentProps<typeof ScrollView>, 'children' | 'ref'>) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      ref={ref}
-    >
-      <View style={styles.rowContent}>{children}</View>
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   target: { flexGrow: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   chip: {
@@ -79,6 +60,4 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.primary },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
-  row: { flexGrow: 0, flexShrink: 0 },
-  rowContent: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -16,7 +16,9 @@ export type BasketRestaurant = Pick<
   'id' | 'name' | 'thumbnailUrl' | 'deliveryFeeMad' | 'minOrderMad' | 'pickupEnabled'
 >;
 
-export type LineChoices = { qty: number; options: MenuOption[]; note: string };
+export type OrderableItem = Omit<MenuItemRead, 'categoryId' | 'available'>;
+
+type LineChoices = { qty: number; options: MenuOption[]; note: string };
 
 export type BasketLine = LineChoices & {
   itemId: string;
@@ -35,7 +37,7 @@ export function toBasketRestaurant(restaurant: BasketRestaurant): BasketRestaura
   return { id, name, thumbnailUrl, deliveryFeeMad, minOrderMad, pickupEnabled };
 }
 
-export function createLine(item: MenuItemRead, { qty, options, note }: LineChoices): BasketLine {
+export function createLine(item: OrderableItem, { qty, options, note }: LineChoices): BasketLine {
   return {
     itemId: item.id,
     name: item.name,
@@ -44,6 +46,20 @@ export function createLine(item: MenuItemRead, { qty, options, note }: LineChoic
     qty,
     options,
     note: note.trim(),
+  };
+}
+
+/** What `line` knows of its item, for editing it when the menu is not available. */
+export function toOrderableItem(line: BasketLine): OrderableItem {
+  const { itemId, name, unitPriceMad, options, thumbnailUrl } = line;
+  return {
+    id: itemId,
+    name,
+    description: '',
+    priceMad: unitPriceMad,
+    options,
+    thumbnailUrl,
+    photoUrl: null,
   };
 }
 

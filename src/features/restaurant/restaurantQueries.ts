@@ -5,6 +5,8 @@ import { PUBLIC_QUERY_OPTIONS } from '../../api/deviceCache';
 import { getMenu, getRestaurant, type Menu, type RestaurantDetails } from '../../api/generated';
 import { getBrowsingLocation } from '../location/browsingLocationStore';
 
+const CLOSED_REFETCH_INTERVAL_MS = 60_000;
+
 /**
  * The distance and ETA are measured from the browsing location. It is not part of the key, so
  * that the stored copy still opens offline after the phone has moved.
@@ -29,7 +31,12 @@ export function createMenuQuery(restaurantId: string) {
 }
 
 export function useRestaurant(restaurantId: string): UseQueryResult<RestaurantDetails> {
-  return useQuery(createRestaurantQuery(restaurantId));
+  return useQuery({
+    ...createRestaurantQuery(restaurantId),
+    // Customers get no event when a restaurant opens, and a closed one blocks the basket.
+    refetchInterval: ({ state }) =>
+      state.data && state.data.openState.status !== 'open' ? CLOSED_REFETCH_INTERVAL_MS : false,
+  });
 }
 
 export function useMenu(restaurantId: string): UseQueryResult<Menu> {
