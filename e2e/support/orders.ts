@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 
 import type { Actor } from './api';
 import type { Customer, Restaurant } from './factories';
@@ -38,4 +39,11 @@ export async function changeOrderStatus(
   details: Record<string, unknown> = {},
 ) {
   return (await actor.api.patch(`/orders/${orderId}/status`, { status, ...details })).data;
+}
+
+/** Waits until `courier` has an offer, then accepts it. */
+export async function acceptOfferedJob(courier: Actor): Promise<void> {
+  const getOffer = async () => (await courier.api.get('/couriers/me')).data.courier.offer;
+  await expect.poll(getOffer, { intervals: [250] }).not.toBeNull();
+  await courier.api.post(`/couriers/me/offers/${(await getOffer()).id}/accept`);
 }

@@ -4,16 +4,25 @@ import { useBasketItemCount } from '../features/basket/basketStore';
 import { HomeScreen } from '../features/discovery/HomeScreen';
 import { LocalityPickerScreen } from '../features/discovery/LocalityPickerScreen';
 import { RestaurantScreen } from '../features/menu/RestaurantScreen';
+import { ActiveOrderBar } from '../features/orderHistory/ActiveOrderBar';
+import { LastOrderCard } from '../features/orderHistory/LastOrderCard';
+import { OrderHistoryScreen } from '../features/orderHistory/OrderHistoryScreen';
+import { ReceiptScreen } from '../features/orderHistory/ReceiptScreen';
 import { TrackingScreen } from '../features/tracking/TrackingScreen';
 import { Stack, STACK_SCREEN_OPTIONS, Tab } from './navigators';
 import { RoleTabs } from './RoleTabs';
 import { sharedScreens } from './sharedScreens';
 
+function CustomerHomeScreen() {
+  return <HomeScreen banner={<LastOrderCard />} bottomBar={<ActiveOrderBar />} />;
+}
+
 function CustomerTabs() {
   const basketItemCount = useBasketItemCount();
   return (
     <RoleTabs>
-      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Home" component={CustomerHomeScreen} />
+      <Tab.Screen name="Orders" component={OrderHistoryScreen} />
       <Tab.Screen
         name="Basket"
         component={BasketScreen}
@@ -32,6 +41,7 @@ export function CustomerNavigator() {
       <Stack.Screen name="Restaurant" component={RestaurantScreen} />
       <Stack.Screen name="BasketDetails" component={BasketDetailsScreen} />
       <Stack.Screen name="Tracking" component={TrackingScreen} />
+      <Stack.Screen name="Receipt" component={ReceiptScreen} />
       {sharedScreens}
     </Stack.Navigator>
   );

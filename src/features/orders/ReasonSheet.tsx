@@ -45,7 +45,7 @@ function useReasonForm(reasonCodes: readonly ReasonCode[]) {
       path: ['reason'],
       error: t('reasonSheet.textRequired'),
     });
-  return useForm({
+  return useForm<z.infer<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: {
       reasonCode: reasonCodes.length === 1 ? reasonCodes[0] : undefined,

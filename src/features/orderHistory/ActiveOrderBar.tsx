@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { OrderRead } from '../../api/generated';
+import { Column, Icon, IconCircle, Text, Touchable } from '../../components';
+import { isolateText } from '../../i18n';
+import { useAppNavigation } from '../../lib/navigation';
+import { colors, radius, shadows, spacing } from '../../theme';
+import { STATUS_ICONS } from '../tracking/orderProgress';
+import { useOrderTexts } from '../tracking/useOrderTexts';
+import { useCustomerOrders } from './useCustomerOrders';
+
+function OrderBar({ order, activeCount }: { order: OrderRead; activeCount: number }) {
+  const { t } = useTranslation('orderHistory');
+  const navigation = useAppNavigation();
+  const { headline, timing } = useOrderTexts(order);
+  const restaurant = isolateText(order.restaurant.name);
+  const isSingle = activeCount === 1;
+
+  function openOrders() {
+    if (isSingle) {
+      navigation.navigate('Tracking', { orderId: order.id });
+    } else {
+      navigation.popTo('Tabs', { screen: 'Orders' });
+    }
+  }
+
+  return (
+    <Touchable onPress={openOrders} style={styles.bar}>
+      <IconCircle icon={STATUS_ICONS[order.status]} tone="filled" />
+      <Column isFlexible>
+        <Text variant="label" color="textInverse" numberOfLines={1}>
+          {isSingle ? headline : t('activeCount', { count: activeCount })}
+        </Text>
+        <Text variant="bodySmall" color="textInverseSecondary" numberOfLines={1}>
+          {order.isLookingForCourier && isSingle ? restaurant : `${timing} · ${restaurant}`}
+        </Text>
+      </Column>
+      <Icon name="chevron-right" size={24} color="textInverse" />
+    </Touchable>
+  );
+}
+
+/** Shows the oldest active order, which normally arrives first. */
+export function ActiveOrderBar() {
+  const { activeOrders } = useCustomerOrders();
+  const order = activeOrders.at(-1);
+  return order ? <OrderBar order={order} activeCount={activeOrders.length} /> : null;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.surfaceInverse,
+    boxShadow: shadows.floating,
+  },
+});
