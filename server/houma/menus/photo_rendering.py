@@ -3,13 +3,15 @@
 import io
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from houma.errors import ApiError, ErrorCode
 from houma.restaurants.photo_urls import PhotoVariant
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
+# A thinner strip would be resized to a side of 0 pixels.
+MAX_ASPECT_RATIO = 100
 
 LARGE_SIZE_PIXELS = (1200, 1200)
 COVER_SIZE_PIXELS = (896, 320)
@@ -22,22 +24,29 @@ DOWNSCALE_FACTOR = 0.85
 PhotoFiles = dict[PhotoVariant, bytes]
 
 
+def check_dimensions(size_pixels: tuple[int, int]) -> None:
+    width, height = size_pixels
+    if width * height > MAX_PIXEL_COUNT:
+        message = f"file must have at most {MAX_PIXEL_COUNT} pixels, got {width}x{height}"
+        raise ApiError(ErrorCode.PHOTO_TOO_LARGE, message)
+    if max(size_pixels) > MAX_ASPECT_RATIO * min(size_pixels):
+        message = f"file must have an aspect ratio within {MAX_ASPECT_RATIO}, got {width}x{height}"
+        raise ApiError(ErrorCode.PHOTO_INVALID, message)
+
+
 def decode_photo(file: BinaryIO) -> Image.Image:
     """Return the upright image within `LARGE_SIZE_PIXELS`, with transparency made white."""
-    too_large_error = ApiError(
-        ErrorCode.PHOTO_TOO_LARGE, f"file must have at most {MAX_PIXEL_COUNT} pixels"
-    )
     try:
         # `open` reads only the header.
         with Image.open(file, formats=ACCEPTED_FORMATS) as source:
-            if source.width * source.height > MAX_PIXEL_COUNT:
-                raise too_large_error
+            check_dimensions(source.size)
             source.draft("RGB", LARGE_SIZE_PIXELS)
-            ImageOps.exif_transpose(source, in_place=True)
+            orientation = source.getexif().get(ExifTags.Base.Orientation)
             image = source.convert("RGBA")
     except Image.DecompressionBombError:
-        raise too_large_error from None
-    except (OSError, SyntaxError, ValueError):
+        message = f"file must have at most {MAX_PIXEL_COUNT} pixels"
+        raise ApiError(ErrorCode.PHOTO_TOO_LARGE, message) from None
+    except (OSError, SyntaxError, ValueError, IndexError):
         raise ApiError(
             ErrorCode.PHOTO_INVALID, f"file must be a complete {', '.join(ACCEPTED_FORMATS)} image"
         ) from None
@@ -45,7 +54,9 @@ def decode_photo(file: BinaryIO) -> Image.Image:
     # A new image holds the pixels and none of the metadata.
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(image, mask=image)
-    return canvas
+    # Transposing the source would rewrite all its EXIF tags, and raise on a malformed one.
+    canvas.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(canvas)
 
 
 def encode_webp(image: Image.Image, quality: int) -> bytes:

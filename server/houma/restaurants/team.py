@@ -52,12 +52,12 @@ def add_member(session: Session, restaurant_id: UUID, locked_user: User, role: M
 
 
 def lock_member_or_raise(session: Session, restaurant_id: UUID, user_id: UUID) -> RestaurantMember:
-    """Lock the member against assignment to a delivery, then the team against other changes."""
+    """Lock the member against assignment to a delivery, and the team against other changes."""
     lock_user_or_raise(session, user_id)
+    lock_restaurant(session, restaurant_id)
     member = session.get(RestaurantMember, user_id, with_for_update=True, populate_existing=True)
     if member is None or member.restaurant_id != restaurant_id:
         raise NotFoundError("member", user_id)
-    lock_restaurant(session, restaurant_id)
     return member
 
 

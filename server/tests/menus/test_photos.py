@@ -54,6 +54,19 @@ def test_phone_photo_is_stored_upright_resized_and_without_metadata(client, rest
     assert not {"exif", "xmp", "comment", "icc_profile"} & image.info.keys()
 
 
+def test_photo_with_a_malformed_exif_tag_is_stored_upright(client, restaurant):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Phone"})
+    content = encode_image(Image.new("RGB", (300, 200)), exif=exif)
+    # Renumbers the text tag Make as XResolution, which must be a number.
+    malformed_content = content.replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
+    assert malformed_content != content
+
+    photo = upload_photo(client, restaurant, malformed_content).json()
+
+    assert download_image(client, photo["photoUrl"]).size == (200, 300)
+
+
 def test_list_images_of_a_noisy_photo_stay_within_30_kb(client, restaurant):
     noise = Image.frombytes("RGB", (900, 320), random.Random(1).randbytes(900 * 320 * 3))
     photo = upload_photo(client, restaurant, encode_image(noise, "PNG")).json()
@@ -83,8 +96,14 @@ def test_photo_is_served_with_long_cache_headers(client, restaurant):
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"<svg/>", SMALL_JPEG[:-300], encode_image(Image.new("RGB", (9, 9)), "TIFF")],
-    ids=["empty", "text", "truncated", "unsupported format"],
+    [
+        b"",
+        b"<svg/>",
+        SMALL_JPEG[:-300],
+        encode_image(Image.new("RGB", (9, 9)), "TIFF"),
+        encode_image(Image.new("RGB", (20_000, 1))),
+    ],
+    ids=["empty", "text", "truncated", "unsupported format", "strip"],
 )
 def test_content_that_is_not_a_photo_is_refused(client, restaurant, content):
     assert upload_photo(client, restaurant, content).json()["code"] == "photo_invalid"
