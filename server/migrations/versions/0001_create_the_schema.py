@@ -577,13 +577,21 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_cash_payments_courier_id_restaurant_id_created_at"),
+        "cash_payments",
+        ["courier_id", "restaurant_id", "created_at"],
+        unique=False,
+        postgresql_include=["amount_mad"],
+    )
+    op.create_index(
         op.f("ix_cash_payments_recorded_by_id"), "cash_payments", ["recorded_by_id"], unique=False
     )
     op.create_index(
-        op.f("ix_cash_payments_restaurant_id_courier_id_created_at_id"),
+        op.f("ix_cash_payments_restaurant_id_courier_id_created_at"),
         "cash_payments",
-        ["restaurant_id", "courier_id", "created_at", "id"],
+        ["restaurant_id", "courier_id", "created_at"],
         unique=False,
+        postgresql_include=["amount_mad"],
     )
     op.create_table(
         "couriers",
