@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, union, update
-from sqlalchemy.orm import Session, load_only
+from sqlalchemy import delete, select, text, union, update
+from sqlalchemy.orm import Session
 
 from houma.admin.models import AuditEntry
 from houma.auth.models import SignInCode
@@ -13,19 +13,20 @@ from houma.orders.models import Order
 from houma.restaurants.models import RestaurantInvitation, RestaurantMember
 from houma.users.models import User
 
-
-def anonymise_orders(session: Session, customer_id: UUID) -> None:
-    """The name and phone number go with the user row. Amounts and items stay."""
-    orders = select(Order).filter_by(customer_id=customer_id)
-    for order in session.scalars(orders.options(load_only(Order.lines, Order.status_history))):
-        order.address_snapshot = None
-        order.reason = None
-        # The digest is derived from the notes.
-        order.request_digest = ""
-        order.lines = [line | {"note": ""} for line in order.lines]
-        order.status_history = [entry | {"userId": None} for entry in order.status_history]
-    order_ids = orders.with_only_columns(Order.id)
-    session.execute(delete(LocationPing).where(LocationPing.order_id.in_(order_ids)))
+# The name and phone number go with the user row. `request_digest` is derived from the notes.
+ANONYMISE_ORDERS = text("""
+    UPDATE orders SET
+        customer_id = NULL, address_snapshot = NULL, reason = NULL, request_digest = '',
+        lines = (
+            SELECT coalesce(jsonb_agg(value || '{"note": ""}' ORDER BY ordinality), '[]')
+            FROM jsonb_array_elements(lines) WITH ORDINALITY
+        ),
+        status_history = (
+            SELECT coalesce(jsonb_agg(value - 'userId' ORDER BY ordinality), '[]')
+            FROM jsonb_array_elements(status_history) WITH ORDINALITY
+        )
+    WHERE customer_id = :customer_id
+""")
 
 
 def erase_administrator_reasons(session: Session, user_id: UUID) -> None:
@@ -48,7 +49,9 @@ def erase_administrator_reasons(session: Session, user_id: UUID) -> None:
 
 def erase_personal_data(session: Session, user: User) -> None:
     """Call before deleting `user`, whose foreign keys then remove or detach everything else."""
-    anonymise_orders(session, user.id)
     erase_administrator_reasons(session, user.id)
+    order_ids = select(Order.id).filter_by(customer_id=user.id)
+    session.execute(delete(LocationPing).where(LocationPing.order_id.in_(order_ids)))
+    session.execute(ANONYMISE_ORDERS, {"customer_id": user.id})
     session.execute(delete(SignInCode).filter_by(phone=user.phone))
     session.execute(delete(RestaurantInvitation).filter_by(phone=user.phone))

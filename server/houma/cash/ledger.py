@@ -11,6 +11,7 @@ from sqlalchemy import (
     Select,
     and_,
     func,
+    literal,
     literal_column,
     or_,
     select,
@@ -31,6 +32,12 @@ from houma.users.models import User
 
 ZERO = literal_column("0::numeric", CashPayment.amount_mad.type)
 
+# Inlined values let a prepared statement use the partial indexes on orders.
+IS_PLATFORM_DELIVERY = and_(
+    Order.status == literal(OrderStatus.DELIVERED, Order.status.type, literal_execute=True),
+    Order.dispatch == literal(DispatchMode.PLATFORM, Order.dispatch.type, literal_execute=True),
+)
+
 # Joins an active order to the counter payment of its current courier.
 IS_ADVANCE = and_(
     CashPayment.order_id == Order.id,
@@ -49,7 +56,7 @@ LEDGER = union_all(
         Order.subtotal_mad.label("owed_mad"),
         ZERO.label("paid_mad"),
         ZERO.label("advance_mad"),
-    ).where(Order.status == OrderStatus.DELIVERED, Order.dispatch == DispatchMode.PLATFORM),
+    ).where(IS_PLATFORM_DELIVERY),
     select(
         CashPayment.courier_id,
         CashPayment.restaurant_id,

@@ -28,7 +28,9 @@ class CashPayment(Base):
         # The courier is part of the key because a replacement courier pays for the same order.
         UniqueConstraint("order_id", "courier_id"),
         UniqueConstraint("courier_id", "restaurant_id", "idempotency_key"),
-        Index(None, "restaurant_id", "courier_id", "created_at", "id"),
+        # Balances are summed from these two without reading the table.
+        Index(None, "restaurant_id", "courier_id", "created_at", postgresql_include=["amount_mad"]),
+        Index(None, "courier_id", "restaurant_id", "created_at", postgresql_include=["amount_mad"]),
     )
 
     id: Mapped[PrimaryKey]
