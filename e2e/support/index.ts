@@ -6,3 +6,4 @@ export * from './factories';
 export * from './fixtures';
 export * from './orders';
 export * from './phone';
+export * from './board';

@@ -1,1 +1,125 @@
-export const board = {} as const;
+export const board = {
+  title: 'Commandes',
+  announcement: 'Nouvelle commande n°\u00A0{{number}}',
+  onTheWay: 'En route vers le client',
+  deletedCustomer: 'Compte supprimé',
+  toggle: {
+    label: 'Restaurant ouvert',
+    open: 'Ouvert',
+    closed: 'Fermé',
+  },
+  segments: {
+    new: 'Nouvelles',
+    kitchen: 'En cuisine',
+    ready: 'Prêtes',
+  },
+  connection: {
+    offline: 'Pas de connexion. Les nouvelles commandes n’arrivent plus.',
+    unreachable: 'Le serveur ne répond pas. Les nouvelles commandes n’arrivent plus.',
+    reconnecting: 'Reconnexion… Les commandes peuvent avoir quelques secondes de retard.',
+  },
+  empty: {
+    new: {
+      title: 'Aucune nouvelle commande',
+      message: 'Gardez le son activé\u00A0: le téléphone sonne à chaque commande.',
+    },
+    closed: {
+      title: 'Le restaurant est fermé',
+      message: 'Les commandes arriveront ici dès l’ouverture.',
+    },
+    kitchen: {
+      title: 'Rien en cuisine',
+      message: 'Les commandes que vous acceptez s’affichent ici.',
+    },
+    ready: {
+      title: 'Aucune commande prête',
+      message: 'Les commandes prêtes attendent ici le client ou le livreur.',
+    },
+  },
+  card: {
+    number: 'N°\u00A0{{number}}',
+    remaining: 'Reste {{time}}',
+    expired: 'Expirée',
+    deliveryDistance: 'Livraison à {{distance}}',
+    readyAt: 'Prête à {{time}}',
+    late: 'En retard, prévue à {{time}}',
+    note: '{{name}}\u00A0: {{note}}',
+    total: {
+      delivery: 'Total, livraison comprise',
+      pickup: 'Total, au comptoir',
+    },
+    more: 'Options de la commande n°\u00A0{{number}}',
+  },
+  actions: {
+    accept: 'Accepter',
+    reject: 'Refuser',
+    start_preparing: 'Commencer la préparation',
+    mark_ready: 'Marquer comme prête',
+    mark_collected: 'Remettre au client',
+    extend_prep_time: 'Ajouter 10\u00A0min',
+    wait_for_courier: 'Attendre',
+    use_own_driver: 'Livrer nous-mêmes',
+    use_platform_courier: 'Passer à un livreur Houma',
+    replace_courier: 'Remplacer le livreur',
+    changeDriver: 'Changer de livreur',
+  },
+  accept: {
+    title: 'Accepter la commande n°\u00A0{{number}}',
+    prepTime: 'Temps de préparation',
+    confirm: 'Accepter la commande',
+  },
+  dispatch: {
+    question: 'Qui livre\u00A0?',
+    platform: 'Livreur Houma',
+    platformDetail: 'Appelé 5\u00A0min avant la fin',
+    self: 'Notre livreur',
+    selfDetail: 'Vous livrez et encaissez vous-même',
+  },
+  driver: {
+    label: 'Livreur',
+    me: '{{name}} (moi)',
+    title: 'Qui livre la commande n°\u00A0{{number}}\u00A0?',
+    message: 'Cette personne reçoit l’adresse sur son téléphone et encaisse le client.',
+    confirm: 'Confier la livraison',
+    scheduled: 'Livreur Houma, appelé 5\u00A0min avant la fin',
+    searching: 'Recherche d’un livreur…',
+    assigned: 'Vient chercher la commande',
+    arrivesAt: 'Chez le client vers {{time}}',
+    self: 'Vous livrez cette commande',
+    openDelivery: 'Ouvrir la livraison',
+    silent: 'Ce livreur ne donne plus sa position depuis plus de 5\u00A0min.',
+  },
+  noCourier: {
+    alert: 'Aucun livreur n’a accepté cette commande.',
+    notice: 'Aucun livreur pour la commande n°\u00A0{{number}}.',
+    view: 'Voir',
+  },
+  decline: {
+    message: 'Le client verra le motif.',
+    soldOut: 'Marquer comme épuisé dans le menu',
+    rejected: {
+      title: 'Refuser la commande n°\u00A0{{number}}',
+      confirm: 'Refuser la commande',
+    },
+    cancelled: {
+      title: 'Annuler la commande n°\u00A0{{number}}',
+      confirm: 'Annuler la commande',
+    },
+  },
+  collect: {
+    title: 'Remettre la commande n°\u00A0{{number}}',
+    message: 'Confirmez quand {{name}} a payé.',
+    amount: 'À encaisser',
+    change: 'Rendre {{change}} sur {{amount}}',
+    confirm: 'Espèces encaissées',
+  },
+  options: {
+    placedAt: 'Reçue à {{time}}',
+    extended: 'Commande n°\u00A0{{number}}\u00A0: prête à {{time}}.',
+  },
+  change: {
+    message: 'Commande n°\u00A0{{number}}. {{change}}',
+    rejected: 'Déjà refusée sur un autre téléphone.',
+    other: 'Déjà mise à jour sur un autre téléphone\u00A0: {{status}}.',
+  },
+} as const;

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ManagedRestaurant } from '../../api/generated';
+import { Row, Switch, Text } from '../../components';
+import { showErrorToast } from '../session/showErrorToast';
+import { useUpdateRestaurantSettings } from './myRestaurantQueries';
+
+export function OpenToggle({ restaurant }: { restaurant: ManagedRestaurant }) {
+  const { t } = useTranslation('board');
+  const update = useUpdateRestaurantSettings(restaurant.id);
+  const isOpen = update.isPending ? update.variables.isOpen === true : restaurant.isOpen;
+  return (
+    <Row gap="md">
+      <Text variant="label" color={isOpen ? 'success' : 'textSecondary'}>
+        {t(isOpen ? 'toggle.open' : 'toggle.closed')}
+      </Text>
+      <Switch
+        value={isOpen}
+        accessibilityLabel={t('toggle.label')}
+        onChange={value => update.mutate({ isOpen: value }, { onError: showErrorToast })}
+      />
+    </Row>
+  );
+}
