@@ -3709,6 +3709,40 @@ export type GetMyRestaurantResponses = {
 
 export type GetMyRestaurantResponse = GetMyRestaurantResponses[keyof GetMyRestaurantResponses];
 
+export type WithdrawRestaurantApplicationData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/application';
+};
+
+export type WithdrawRestaurantApplicationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type WithdrawRestaurantApplicationError = WithdrawRestaurantApplicationErrors[keyof WithdrawRestaurantApplicationErrors];
+
+export type WithdrawRestaurantApplicationResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type WithdrawRestaurantApplicationResponse = WithdrawRestaurantApplicationResponses[keyof WithdrawRestaurantApplicationResponses];
+
 export type ResubmitRestaurantApplicationData = {
     body: RestaurantApplicationWrite;
     path: {

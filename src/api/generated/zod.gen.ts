@@ -1825,6 +1825,11 @@ export const zGetMyRestaurantResponse = zMyRestaurant;
 /**
  * Successful Response
  */
+export const zWithdrawRestaurantApplicationResponse = z.void();
+
+/**
+ * Successful Response
+ */
 export const zResubmitRestaurantApplicationResponse = zManagedRestaurant;
 
 /**
