@@ -51,6 +51,9 @@ def announce_new_order(session: Session, order: Order) -> None:
     member_ids = list_member_ids(session, order.restaurant_id)
     event = OrderNewEvent(order_id=order.id, restaurant_id=order.restaurant_id)
     queue_event(session, event, user_ids=member_ids)
+    # The customer's app may have lost the response, or run on a second phone.
+    status_event = OrderStatusEvent(order_id=order.id, status=order.status, version=order.version)
+    queue_event(session, status_event, user_ids=filter(None, [order.customer_id]))
     queue_order_push(
         session, order, texts.NEW_ORDER, PushType.ORDER_NEW, Role.RESTAURANT, member_ids
     )

@@ -41,6 +41,13 @@ def test_new_order_alerts_every_member_in_their_language(client, customer, resta
     assert (push.title, push.data["orderId"]) == ("الطلب رقم 1001", order["id"])
 
 
+def test_new_order_is_published_to_its_customer(client, customer, restaurant, read_events):
+    place_order(client, customer, restaurant)
+
+    [status_event] = read_events("order.status")
+    assert status_event["userIds"] == [customer.id]
+
+
 def test_replay_returns_the_first_order_even_after_closing(client, customer, restaurant):
     body = build_order_body(customer, restaurant)
     first = read_json(post_order(client, customer, body, "key"))
