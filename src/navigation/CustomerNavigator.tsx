@@ -1,4 +1,7 @@
 import { AccountScreen } from '../features/account/AccountScreen';
+import { AddressFormScreen } from '../features/addresses/AddressFormScreen';
+import { AddressListScreen } from '../features/addresses/AddressListScreen';
+import { CheckoutScreen } from '../features/checkout/CheckoutScreen';
 import { BasketDetailsScreen, BasketScreen } from '../features/basket/BasketScreen';
 import { useBasketItemCount } from '../features/basket/basketStore';
 import { HomeScreen } from '../features/discovery/HomeScreen';
@@ -42,6 +45,9 @@ export function CustomerNavigator() {
       <Stack.Screen name="BasketDetails" component={BasketDetailsScreen} />
       <Stack.Screen name="Tracking" component={TrackingScreen} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      <Stack.Screen name="AddressList" component={AddressListScreen} />
+      <Stack.Screen name="AddressForm" component={AddressFormScreen} />
       {sharedScreens}
     </Stack.Navigator>
   );

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand';
+import { create, type Mutate, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 const registeredStores: { hydrate(): Promise<void> | void; reset(): void }[] = [];
@@ -8,7 +8,7 @@ const registeredStores: { hydrate(): Promise<void> | void; reset(): void }[] = [
 export function createPersistedStore<State>(
   name: string,
   createState: StateCreator<State, [['zustand/persist', unknown]]>,
-): UseBoundStore<StoreApi<State>> {
+): UseBoundStore<Mutate<StoreApi<State>, [['zustand/persist', unknown]]>> {
   const store = create<State>()(
     persist(createState, {
       name,

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../components';
 import { LANGUAGE_NAMES, useLanguage } from '../../i18n';
 import { useAppNavigation } from '../../lib/navigation';
-import { useActiveRole } from '../session/sessionStore';
+import { AddressesRow } from '../addresses/AddressesRow';
+import { useActiveRole, useIsSignedIn } from '../session/sessionStore';
 import { LanguageSheet } from './LanguageSheet';
 
 export function PreferencesCard() {
@@ -12,10 +13,12 @@ export function PreferencesCard() {
   const navigation = useAppNavigation();
   const language = useLanguage();
   const role = useActiveRole();
+  const isSignedIn = useIsSignedIn();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   return (
     <>
       <ListCard>
+        {isSignedIn && role === 'customer' && <AddressesRow />}
         {(role === 'restaurant' || role === 'courier') && (
           <ListRow
             icon="bell-ring-outline"

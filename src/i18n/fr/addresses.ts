@@ -1,1 +1,36 @@
-export const addresses = {} as const;
+export const addresses = {
+  title: 'Mes adresses',
+  subtitle: 'Maison, travail et autres lieux',
+  count_one: '{{count}} adresse',
+  count_other: '{{count}} adresses',
+  add: 'Ajouter une adresse',
+  default: 'Par défaut',
+  setDefault: 'Choisir par défaut',
+  labels: {
+    home: 'Maison',
+    work: 'Travail',
+    other: 'Autre',
+  },
+  empty: {
+    title: 'Aucune adresse',
+    message: 'Enregistrez une adresse pour être livré à votre porte.',
+  },
+  deletion: {
+    title: 'Supprimer cette adresse\u00A0?',
+    message: 'Vos commandes déjà passées ne changent pas.',
+  },
+  form: {
+    pinHint: 'Placez le repère sur votre porte',
+    labelKind: 'Type d’adresse',
+    customLabel: 'Nom de l’adresse',
+    customLabelPlaceholder: 'Ex.\u00A0: Chez Mama',
+    customLabelRequired: 'Donnez un nom à cette adresse.',
+    details: 'Rue, immeuble, étage',
+    detailsPlaceholder: 'Ex.\u00A0: 24, rue Atlas, 3e étage',
+    detailsRequired: 'Indiquez la rue ou l’immeuble.',
+    instructions: 'Indications pour le livreur',
+    instructionsPlaceholder: 'Ex.\u00A0: en face de la pharmacie',
+    isDefault: 'Adresse par défaut',
+    save: 'Enregistrer l’adresse',
+  },
+} as const;
