@@ -10,13 +10,15 @@ type MapAreaProps = {
   topStart?: ReactNode;
   topEnd?: ReactNode;
   bottomEnd?: ReactNode;
+  /** The height that the map keeps before the panel starts to scroll. */
+  minHeight?: number;
 };
 
 /** Fills the space above a MapPanel and extends under the panel's rounded corners. */
-export function MapArea({ children, topStart, topEnd, bottomEnd }: MapAreaProps) {
+export function MapArea({ children, topStart, topEnd, bottomEnd, minHeight = 150 }: MapAreaProps) {
   const top = useSafeAreaInsets().top + spacing.sm;
   return (
-    <View style={styles.area}>
+    <View style={[styles.area, { minHeight }]}>
       {children}
       <View style={[styles.topControls, { top }]}>
         <View style={styles.control}>{topStart}</View>
@@ -28,7 +30,7 @@ export function MapArea({ children, topStart, topEnd, bottomEnd }: MapAreaProps)
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, minHeight: 150, marginBottom: -radius.sheet, overflow: 'hidden' },
+  area: { flex: 1, marginBottom: -radius.sheet, overflow: 'hidden' },
   topControls: {
     position: 'absolute',
     start: spacing.lg,

@@ -1,8 +1,14 @@
-import { expect, test } from '@jest/globals';
-import { QueryClient } from '@tanstack/react-query';
+import { expect, jest, test } from '@jest/globals';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
 import { createOrderRead } from '../../testing';
-import { keepNewestOrder, keepNewestOrders, orderKeys, storeOrder } from './orderCache';
+import {
+  keepNewestOrder,
+  keepNewestOrders,
+  orderKeys,
+  refreshOrder,
+  storeOrder,
+} from './orderCache';
 
 const accepted = createOrderRead({ status: 'accepted', version: 2 });
 const ready = { ...accepted, status: 'ready' as const, version: 4 };
@@ -73,4 +79,16 @@ test('storing an order updates the pages of its capacity only', () => {
     pages: [{ items: [ready] }],
   });
   expect(queryClient.getQueryData(orderKeys.list('restaurant'))).toEqual({ items: [accepted] });
+});
+
+test('a refresh during the first request sends a new request', async () => {
+  const queryClient = new QueryClient();
+  const queryKey = orderKeys.detail(ready.id, 'customer');
+  const queryFn = jest.fn(async () => ready).mockResolvedValueOnce(accepted);
+  const unsubscribe = new QueryObserver(queryClient, { queryKey, queryFn }).subscribe(jest.fn());
+
+  await refreshOrder(queryClient, ready.id);
+
+  expect(queryClient.getQueryData(queryKey)).toEqual(ready);
+  unsubscribe();
 });

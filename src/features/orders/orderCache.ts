@@ -91,8 +91,10 @@ export function storeOrder(queryClient: QueryClient, order: OrderRead): void {
 }
 
 export async function refreshOrder(queryClient: QueryClient, orderId: string): Promise<void> {
-  await Promise.all([
-    queryClient.invalidateQueries({ queryKey: orderKeys.details(orderId) }),
-    queryClient.invalidateQueries({ queryKey: orderKeys.lists }),
-  ]);
+  const refreshes = [orderKeys.details(orderId), orderKeys.lists].map(async queryKey => {
+    // Invalidation alone reuses a first request in flight, whose response can predate the change.
+    await queryClient.cancelQueries({ queryKey, type: 'active' });
+    await queryClient.invalidateQueries({ queryKey });
+  });
+  await Promise.all(refreshes);
 }

@@ -6,7 +6,6 @@ import { useAppNavigation } from '../../lib/navigation';
 import { OrderBill } from '../orders/OrderBill';
 import { OrderReasonBanner } from '../orders/OrderReasonBanner';
 import { isPaid } from '../orders/orderStatus';
-import { OrderTimeline } from './OrderTimeline';
 import { StatusPage } from './StatusPage';
 
 export function CompletedOrder({ order }: { order: OrderRead }) {
@@ -31,11 +30,6 @@ export function CompletedOrder({ order }: { order: OrderRead }) {
   return (
     <StatusPage order={order} footer={footer}>
       <OrderReasonBanner order={order} />
-      {isPaid(order) && (
-        <Card>
-          <OrderTimeline order={order} />
-        </Card>
-      )}
       <Card>
         <OrderBill order={order} />
       </Card>

@@ -12,6 +12,8 @@ import { useServices } from '../../services/ServicesContext';
 import { radius, sizes } from '../../theme';
 import { useLastSeenText } from './useLastSeenText';
 
+const MIN_MAP_HEIGHT = 220;
+
 type Waypoints = { restaurant: Coordinate; destination: Coordinate; courier: Coordinate | null };
 
 function toCoordinate({ lat, lng }: Coordinate): Coordinate {
@@ -84,6 +86,7 @@ export function TrackingMap({ order, address }: { order: OrderRead; address: Coo
 
   return (
     <MapArea
+      minHeight={top + MIN_MAP_HEIGHT}
       topStart={<BackButton tone="surface" onPress={navigation.goBack} />}
       topEnd={<MapPill label={t('orders:title', { number: order.number })} />}
       bottomEnd={

@@ -26,8 +26,7 @@ export function CourierRow({ order, courier }: { order: OrderRead; courier: Orde
         subtitle={t(order.dispatch === 'self' ? 'courier.ownDriver' : 'courier.verified')}
         end={<CallButton {...courier} />}
       />
-      {/* The restaurant's own driver shares no position before leaving with the order. */}
-      {!order.isLiveTrackingAvailable && order.status === 'picked_up' && (
+      {!order.isLiveTrackingAvailable && (
         <Banner tone="warning" icon="map-marker-off-outline" message={t('courier.unavailable')} />
       )}
     </Column>

@@ -5,7 +5,6 @@ export const orderHistory: Catalog<'orderHistory'> = {
   active: 'الجارية',
   past: 'السابقة',
   track: 'تتبع الطلب',
-  line: '\u200F{{qty}}×\u00A0{{name}}',
   activeCount_zero: 'لا طلبات جارية',
   activeCount_one: 'طلب واحد جارٍ',
   activeCount_two: 'طلبان جاريان',

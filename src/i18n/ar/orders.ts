@@ -4,6 +4,7 @@ export const orders: Catalog<'orders'> = {
   title: 'الطلب رقم {{number}}',
   call: 'الاتصال بـ {{name}}',
   callFailed: 'تعذّر إجراء المكالمة. اتصل بالرقم {{phone}}.',
+  recenterMap: 'إعادة توسيط الخريطة',
   paidInCash: 'دُفع نقدًا',
   status: {
     placed: 'أُرسل',

@@ -5,7 +5,6 @@ export const orderHistory: Catalog<'orderHistory'> = {
   active: 'In progress',
   past: 'Past orders',
   track: 'Track order',
-  line: '{{qty}}×\u00A0{{name}}',
   activeCount_one: '{{count}} order in progress',
   activeCount_other: '{{count}} orders in progress',
   signInPrompt: 'Track your orders and find your receipts.',

@@ -4,6 +4,7 @@ export const orders: Catalog<'orders'> = {
   title: 'Order #{{number}}',
   call: 'Call {{name}}',
   callFailed: 'The call could not be started. Dial {{phone}}.',
+  recenterMap: 'Recentre the map',
   paidInCash: 'Paid in cash',
   status: {
     placed: 'Placed',

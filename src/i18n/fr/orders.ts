@@ -2,6 +2,7 @@ export const orders = {
   title: 'Commande n°\u00A0{{number}}',
   call: 'Appeler {{name}}',
   callFailed: 'Impossible de lancer l’appel. Composez le {{phone}}.',
+  recenterMap: 'Recentrer la carte',
   paidInCash: 'Payé en espèces',
   status: {
     placed: 'Envoyée',
