@@ -9,6 +9,7 @@ import { type ComponentType, useEffect, useState } from 'react';
 import type { Role } from '../api/generated';
 import { SheetProvider } from '../components';
 import { usePushNotifications } from '../features/alerts/usePushNotifications';
+import { JobOfferHost } from '../features/courier/JobOfferHost';
 import { useOrderEvents } from '../features/orders/useOrderEvents';
 import { useActiveRole, useSessionStore } from '../features/session/sessionStore';
 import { useDirection } from '../i18n';
@@ -18,6 +19,7 @@ import { AdminNavigator } from './AdminNavigator';
 import { CourierNavigator } from './CourierNavigator';
 import { CustomerNavigator } from './CustomerNavigator';
 import { useDeepLinks } from './deepLinks';
+import { DriverEffects } from './DriverEffects';
 import { StaffNavigator } from './StaffNavigator';
 
 const ROLE_NAVIGATORS: Record<Role, ComponentType> = {
@@ -75,5 +77,10 @@ export function RootNavigator() {
   useOrderEvents();
 
   // The key discards the history at a role switch or a sign-out. Signing in keeps a guest's.
-  return <RoleContainer key={`${role}-${signOutCount}`} role={role} />;
+  return (
+    <JobOfferHost>
+      <DriverEffects />
+      <RoleContainer key={`${role}-${signOutCount}`} role={role} />
+    </JobOfferHost>
+  );
 }

@@ -1,5 +1,7 @@
 import { PrivacyScreen } from '../features/account/PrivacyScreen';
 import { AlertsScreen } from '../features/alerts/AlertsScreen';
+import { CourierApplicationScreen } from '../features/courier/CourierApplicationScreen';
+import { DeliveryScreen } from '../features/delivery/DeliveryScreen';
 import { SignInCodeScreen } from '../features/signIn/SignInCodeScreen';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { Stack } from './navigators';
@@ -15,5 +17,7 @@ export const sharedScreens = (
     <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Alerts" component={AlertsScreen} />
+    <Stack.Screen name="CourierApplication" component={CourierApplicationScreen} />
+    <Stack.Screen name="Delivery" component={DeliveryScreen} />
   </>
 );

@@ -8,6 +8,7 @@ import { PreferencesCard } from './PreferencesCard';
 import { ProfileCard } from './ProfileCard';
 import { RoleSwitch } from './RoleSwitch';
 import { SessionCard } from './SessionCard';
+import { WorkSection } from './WorkSection';
 
 export function AccountScreen() {
   const { t } = useTranslation('account');
@@ -26,6 +27,7 @@ export function AccountScreen() {
           <SignInPrompt variant="hero" message={t('guestMessage')} />
         )}
         <PreferencesCard />
+        <WorkSection />
         {user && <SessionCard />}
         <Column gap="xs">
           <Text variant="caption" color="textSecondary" align="center">

@@ -21,6 +21,7 @@ type RouteMapProps = Route & {
   /** Highlights the leg from the restaurant to the destination before pickup, as an offer does. */
   isDropLegHighlighted?: boolean;
   accessibilityLabel: string;
+  minHeight?: number;
   topStart?: ReactNode;
   topEnd?: ReactNode;
 };
@@ -76,6 +77,7 @@ export function RouteMap(props: RouteMapProps) {
 
   return (
     <MapArea
+      minHeight={props.minHeight}
       topStart={props.topStart}
       topEnd={props.topEnd}
       bottomEnd={

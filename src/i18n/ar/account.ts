@@ -2,6 +2,7 @@ import type { Catalog } from '../Catalog';
 
 export const account: Catalog<'account'> = {
   title: 'الحساب',
+  workWithHouma: 'اعمل مع حومة',
   guestMessage: 'استعمل رقم هاتفك للوصول إلى عناوينك وطلباتك.',
   editName: 'تعديل اسمي',
   language: 'اللغة',

@@ -1,3 +1,86 @@
 import type { Catalog } from '../Catalog';
 
-export const delivery: Catalog<'delivery'> = {};
+export const delivery: Catalog<'delivery'> = {
+  title: 'التوصيل',
+  number: 'رقم {{number}}',
+  map: 'خريطة التوصيل',
+  details: 'التفاصيل والمشاكل',
+  switcher: 'توصيلاتك',
+  assigned: 'أُسند إليك الطلب رقم {{number}}.',
+  directions: 'الاتجاهات إلى {{name}}',
+  directionsFailed: 'تعذّر فتح تطبيق الملاحة.',
+  notSent: 'لم يتم الإرسال: لا يوجد اتصال. أعد المحاولة عند عودة الشبكة.',
+  notConfirmed: 'لم يصل تأكيد من الخادم. أعد المحاولة، ولن يُحتسب شيء مرتين.',
+  steps: {
+    accepted: 'مقبول',
+    pickedUp: 'تم الاستلام',
+    delivered: 'تم التسليم',
+  },
+  actions: {
+    waiting: 'في انتظار المطبخ',
+    pickUp: 'استلمت الطلب',
+    deliver: 'تأكيد التسليم',
+    next: 'التوصيلة التالية',
+    done: 'إنهاء',
+  },
+  pickup: {
+    distance: 'على بعد {{distance}}',
+    readyAt: 'جاهز على {{time}}',
+    ready: 'الطلب جاهز',
+    amountDue: 'المستحق للمطعم',
+  },
+  drop: {
+    collect: 'المبلغ المطلوب',
+    change: 'أرجع {{change}} من {{given}}',
+  },
+  cash: {
+    title: 'هل استلمت المبلغ؟',
+    given: 'يدفع الزبون',
+    change: 'تُرجع له',
+    sharingEnds: 'لن يرى الزبون موقعك بعد التسليم.',
+    confirm: 'نعم، تم التسليم',
+    cancel: 'ليس بعد',
+  },
+  sharing: {
+    active: 'موقعك مُشارَك',
+    offline: 'أنت غير متاح: لا يرى الزبون موقعك.',
+    permission: 'يمكنك التوصيل دون موقعك، لكن الزبون لن يتمكن من تتبّعك.',
+    failure: 'لم تبدأ مشاركة الموقع. تحقق من خدمة الموقع في الهاتف.',
+    goOnline: 'تفعيل',
+    allow: 'السماح',
+  },
+  tracker: {
+    title: 'توصيلة جارية',
+    body: 'يُشارك موقعك إلى حين التسليم.',
+  },
+  release: {
+    open: 'التخلي عن التوصيلة',
+    title: 'التخلي عن هذه التوصيلة؟',
+    message: 'ستُعرض على موصّل آخر، وتبقى متاحاً.',
+    confirm: 'نعم، أتخلى عنها',
+    cancel: 'الاحتفاظ بالتوصيلة',
+    done: 'تم التخلي عن التوصيلة.',
+  },
+  failure: {
+    open: 'تعذّر التسليم',
+    title: 'لماذا تعذّر التسليم؟',
+    message: 'اتصل بالزبون أولاً. سيُلغى الطلب.',
+    confirm: 'إلغاء الطلب',
+  },
+  delivered: {
+    title: 'تم تسليم الطلب',
+    message: 'شكراً! لم يعد الزبون يرى موقعك.',
+    collected: 'المبلغ المستلم',
+    restaurantShare: 'حصة المطعم',
+    fee: 'ربحك',
+  },
+  cancelled: {
+    title: 'أُلغي الطلب',
+    beforePickup: 'لم يعد عليك استلامه.',
+    afterPickup: 'أعده إلى المطعم. لا تدين له بشيء عن هذا الطلب.',
+  },
+  reassigned: {
+    title: 'لم تعد هذه التوصيلة مسندة إليك',
+    message: 'سيتولاها موصّل آخر، ولا يلزمك أي إجراء.',
+  },
+};

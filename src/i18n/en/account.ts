@@ -2,6 +2,7 @@ import type { Catalog } from '../Catalog';
 
 export const account: Catalog<'account'> = {
   title: 'Account',
+  workWithHouma: 'Work with Houma',
   guestMessage: 'Use your phone number to see your addresses and orders.',
   editName: 'Edit my name',
   language: 'Language',

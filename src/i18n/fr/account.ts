@@ -1,5 +1,6 @@
 export const account = {
   title: 'Compte',
+  workWithHouma: 'Travailler avec Houma',
   guestMessage: 'Retrouvez vos adresses et vos commandes avec votre numéro de téléphone.',
   editName: 'Modifier mon nom',
   language: 'Langue',

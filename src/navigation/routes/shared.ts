@@ -7,5 +7,6 @@ export type SharedParamList = {
   SignInCode: { phone: string; destination?: Destination };
   Privacy: undefined;
   Alerts: undefined;
+  CourierApplication: undefined;
   Delivery: { orderId: string };
 };

@@ -1,16 +1,9 @@
-import type { Coordinate } from '../../lib/coordinate';
+import { type Coordinate, getDistanceKm } from '../../lib/coordinate';
 import type { Locality } from '../GeocodeService';
 import { CITIES, NEIGHBOURHOODS } from './localities';
 import { isInMorocco } from './moroccoOutline';
 
-const KM_PER_DEGREE = 111.2;
 const NEIGHBOURHOOD_RADIUS_KM = 3;
-
-/** Equirectangular approximation, which is enough to rank nearby localities. */
-function getDistanceKm(from: Coordinate, to: Coordinate): number {
-  const lngScale = Math.cos((from.lat * Math.PI) / 180);
-  return KM_PER_DEGREE * Math.hypot(to.lat - from.lat, (to.lng - from.lng) * lngScale);
-}
 
 function findNearest(localities: Locality[], coordinate: Coordinate): Locality {
   return localities.reduce((nearest, locality) =>

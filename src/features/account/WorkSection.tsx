@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListCard, SectionHeader } from '../../components';
+import { CourierApplicationRow } from '../courier/CourierApplicationRow';
+
+export function WorkSection() {
+  const { t } = useTranslation('account');
+  return (
+    <>
+      <SectionHeader title={t('workWithHouma')} />
+      <ListCard>
+        <CourierApplicationRow />
+      </ListCard>
+    </>
+  );
+}

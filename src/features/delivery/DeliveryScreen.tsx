@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+
+import { hasErrorCode } from '../../api/ApiError';
+import { getErrorMessage } from '../../api/errorMessages';
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  ScreenContent,
+  ScreenHeader,
+  SkeletonList,
+} from '../../components';
+import type { ScreenProps } from '../../lib/navigation';
+import { useOrder } from '../orders/useOrder';
+import { ActiveDelivery } from './ActiveDelivery';
+import { CompletedDelivery } from './CompletedDelivery';
+import { useExitAction } from './useExitAction';
+
+export function DeliveryScreen({ route, navigation }: ScreenProps<'Delivery'>) {
+  const { t } = useTranslation('delivery');
+  const { orderId } = route.params;
+  const query = useOrder(orderId, 'driver');
+  const exitAction = useExitAction(orderId);
+  const order = query.data;
+  // The server hides an order from a driver who was replaced.
+  const isReassigned = hasErrorCode(query.error, 'not_found');
+
+  if (order && !isReassigned) {
+    return order.isActive ? (
+      <ActiveDelivery key={order.id} order={order} />
+    ) : (
+      <CompletedDelivery order={order} />
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} onBack={navigation.goBack} />
+      <ScreenContent>
+        {isReassigned && (
+          <EmptyState
+            icon="account-switch-outline"
+            palette="blue"
+            title={t('reassigned.title')}
+            message={t('reassigned.message')}
+            action={exitAction}
+          />
+        )}
+        {query.isError && !isReassigned && (
+          <ErrorState
+            message={getErrorMessage(query.error)}
+            isRetrying={query.isFetching}
+            onRetry={() => query.refetch()}
+          />
+        )}
+        {query.isPending && <SkeletonList />}
+      </ScreenContent>
+    </Screen>
+  );
+}
