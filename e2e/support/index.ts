@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 
 export * from './api';
 export * from './basket';
+export * from './checkout';
 export * from './factories';
 export * from './fixtures';
 export * from './orders';
