@@ -29,16 +29,11 @@ class StubbedResponse {
   constructor(
     readonly status: number,
     readonly data: unknown,
-    readonly headers: Record<string, string> = {},
   ) {}
 }
 
 export function replyWithError(code: ErrorCode, status: number, details: Reply = null): object {
   return new StubbedResponse(status, { code, message: `Stubbed ${code}`, details });
-}
-
-export function replyWithHeaders(body: Reply, headers: Record<string, string>): object {
-  return new StubbedResponse(200, body, headers);
 }
 
 export function replyWithFailure(failure: 'network' | 'timeout'): object {
@@ -91,7 +86,7 @@ export function installApiStub(initialStubs: ApiStubs, isOnline: () => boolean):
     }
     const stubbedResponse =
       reply instanceof StubbedResponse ? reply : new StubbedResponse(200, reply ?? undefined);
-    const response = { ...stubbedResponse, statusText: '', config };
+    const response = { ...stubbedResponse, statusText: '', headers: {}, config };
     if (response.status >= 400) {
       throw new AxiosError(`HTTP ${response.status}`, 'ERR_BAD_RESPONSE', config, null, response);
     }

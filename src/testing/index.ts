@@ -1,4 +1,4 @@
-export { replyWithError, replyWithFailure, replyWithHeaders } from './apiStub';
+export { replyWithError, replyWithFailure } from './apiStub';
 export type { ApiStubs, StubbedRequest } from './apiStub';
 export {
   createBasket,
