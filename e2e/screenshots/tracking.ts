@@ -9,6 +9,7 @@ import {
   expect,
   offsetNorth,
   placeOrder,
+  restartApp,
   runSql,
   setPhoneState,
   signInTestLogin,
@@ -130,6 +131,12 @@ test('order history', async ({ openPhone, t }) => {
   await capture(page, 'orders');
   await pressButton(page, t('orders:status.delivered'));
   await capture(page, 'receipt');
+  await page.getByRole('button', { name: t('common:actions.back') }).click();
+  await setPhoneState(page, { isOnline: false });
+  await capture(page, 'orders-offline');
+  await restartApp(page);
+  await page.getByRole('tab', { name: t('shell:tabs.Orders') }).click();
+  await capture(page, 'orders-error');
 
   const guestPage = await openPhone();
   await guestPage.getByRole('tab', { name: t('shell:tabs.Orders') }).click();

@@ -22,8 +22,8 @@ export function useCustomerOrders() {
     getNextPageParam: page => page.nextCursor,
     enabled: useIsSignedIn(),
     structuralSharing: keepNewestOrders,
-    // Home stays mounted and keeps the list current, so a later observer needs no request.
-    refetchOnMount: false,
+    // Socket events keep the list current, so a later observer needs no request of its own.
+    refetchOnMount: ({ state }) => state.isInvalidated,
     refetchInterval: ({ state: { data } }) =>
       isFocused && data && getListedOrders(data).some(order => order.isActive)
         ? pollingIntervalMs

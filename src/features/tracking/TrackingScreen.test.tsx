@@ -1,4 +1,4 @@
-import { describe, expect, test } from '@jest/globals';
+import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
@@ -101,6 +101,10 @@ describe('status', () => {
 });
 
 describe('courier', () => {
+  beforeEach(() => void jest.useFakeTimers());
+  afterEach(() => void jest.useRealTimers());
+
+  const finishPinAnimation = () => act(() => jest.advanceTimersByTimeAsync(1000));
   const pickedUp = {
     status: 'picked_up',
     courierId: createId(),
@@ -108,7 +112,7 @@ describe('courier', () => {
   } as const;
 
   test('a position 190 s old reads "Last seen 3 min ago", and an older fix does not move it', async () => {
-    const { emitEvent, order, services, queryClient } = await renderTracking({
+    const { emitEvent, order, services } = await renderTracking({
       ...pickedUp,
       courierPosition: createPosition(190, 33.585),
       isLiveTrackingAvailable: true,
@@ -116,7 +120,7 @@ describe('courier', () => {
     const position = { ...createPosition(250, 33.589), receivedAt: new Date().toISOString() };
 
     await emitEvent({ type: 'courier.ping', orderId: order.id, position });
-    await act(() => queryClient.refetchQueries());
+    await finishPinAnimation();
 
     expect(screen.getByLabelText(/Last seen 3\smin ago/)).toBeOnTheScreen();
     expect(services.phone.getState().mapMarkers.courier?.lat).toBe(33.585);
@@ -134,8 +138,9 @@ describe('courier', () => {
       orderId: order.id,
       position: createPosition(0, 33.582),
     });
+    await finishPinAnimation();
 
-    await waitFor(() => expect(services.phone.getState().mapMarkers.courier?.lat).toBe(33.582));
+    expect(services.phone.getState().mapMarkers.courier?.lat).toBe(33.582);
     expect(screen.queryByLabelText(/Last seen/)).toBeNull();
   });
 

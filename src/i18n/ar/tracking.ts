@@ -48,10 +48,7 @@ export const tracking: Catalog<'tracking'> = {
     atCounter: 'استلمه من المطعم',
   },
   pickupNumber: 'رقم طلبك',
-  map: {
-    label: 'خريطة التوصيل',
-    recenter: 'إعادة توسيط الخريطة',
-  },
+  mapLabel: 'خريطة التوصيل',
   courier: {
     verified: 'موصّل موثّق',
     ownDriver: 'موصّل المطعم',

@@ -50,10 +50,7 @@ export const tracking: Catalog<'tracking'> = {
     atCounter: 'Collect at the counter',
   },
   pickupNumber: 'Your number',
-  map: {
-    label: 'Delivery map',
-    recenter: 'Recentre the map',
-  },
+  mapLabel: 'Delivery map',
   courier: {
     verified: 'Verified courier',
     ownDriver: 'The restaurant’s driver',

@@ -48,10 +48,7 @@ export const tracking = {
     atCounter: 'À retirer au comptoir',
   },
   pickupNumber: 'Votre numéro',
-  map: {
-    label: 'Carte de la livraison',
-    recenter: 'Recentrer la carte',
-  },
+  mapLabel: 'Carte de la livraison',
   courier: {
     verified: 'Livreur vérifié',
     ownDriver: 'Livreur du restaurant',
