@@ -9,9 +9,9 @@ from houma.auth.dependencies import CurrentAdmin
 from houma.cash.ledger import list_statements
 from houma.cash.models import PaymentKind
 from houma.cash.payments import PaymentDraft, list_payments, record_payment
-from houma.cash.periods import RequestedPeriod
 from houma.cash.schemas import PaymentKey, PaymentPage, PaymentRead, StatementPage
 from houma.pagination import CursorParameter
+from houma.periods import RequestedPeriod
 from houma.restaurants.parameters import RestaurantId
 from houma.runtime import AppRuntime
 

@@ -6,12 +6,12 @@ from sqlalchemy import ColumnElement, ScalarSelect, func, select
 
 from houma.admin.orders import build_attention_filter
 from houma.admin.schemas import AdminOverview
-from houma.cash.periods import PeriodUnit, build_period
 from houma.clock import get_current_time
 from houma.couriers.models import Courier
 from houma.fulfillment.status import PAID_STATUSES
 from houma.orders.models import Order, OrderStatus
 from houma.orders.queries import IS_ORDER_ACTIVE
+from houma.periods import PeriodUnit, build_period
 from houma.restaurants.models import Restaurant
 from houma.runtime import AppRuntime
 from houma.users.models import Verification

@@ -3,7 +3,6 @@ from fastapi import APIRouter
 from houma.auth.dependencies import CurrentUser
 from houma.cash import ledger, payments, reports
 from houma.cash.models import PaymentKind
-from houma.cash.periods import RequestedPeriod
 from houma.cash.schemas import (
     EarningsRead,
     JobPage,
@@ -15,6 +14,7 @@ from houma.cash.schemas import (
     StatementRead,
 )
 from houma.pagination import CursorParameter
+from houma.periods import RequestedPeriod
 from houma.restaurants.parameters import RestaurantId
 from houma.runtime import AppRuntime
 

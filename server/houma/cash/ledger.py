@@ -21,11 +21,11 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from houma.cash.models import CashPayment
-from houma.cash.periods import Period
 from houma.cash.schemas import CashTotals, StatementPage, StatementRead
 from houma.errors import NotFoundError
 from houma.orders.models import DispatchMode, Order, OrderStatus
 from houma.pagination import PAGE_SIZE, CursorCodec
+from houma.periods import Period
 from houma.restaurants.models import Restaurant
 from houma.schemas import Amount
 from houma.users.models import User

@@ -8,10 +8,10 @@ from sqlalchemy import case, func, or_, select, tuple_
 from sqlalchemy.orm import Session
 
 from houma.cash.ledger import get_courier_totals
-from houma.cash.periods import Period
 from houma.cash.schemas import EarningsRead, JobPage, JobRead, ModeTakings, TakingsMode, TakingsRead
 from houma.orders.models import DispatchMode, Order, OrderStatus
 from houma.pagination import PAGE_SIZE, TIME_CURSOR
+from houma.periods import Period
 from houma.restaurants.models import Restaurant
 
 TAKINGS_MODES = {

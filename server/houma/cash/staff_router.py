@@ -6,7 +6,6 @@ from fastapi import APIRouter, Path
 from houma.auth.dependencies import CurrentUser
 from houma.cash import ledger, payments, reports
 from houma.cash.models import PaymentKind
-from houma.cash.periods import DateParameter, PeriodUnit, RequestedPeriod, build_period
 from houma.cash.schemas import (
     CounterPaymentCreate,
     CounterPaymentList,
@@ -19,6 +18,7 @@ from houma.cash.schemas import (
     TakingsRead,
 )
 from houma.pagination import CursorParameter
+from houma.periods import DateParameter, PeriodUnit, RequestedPeriod, build_period
 from houma.restaurants.membership import get_member_or_raise
 from houma.restaurants.parameters import RestaurantId
 from houma.runtime import AppRuntime

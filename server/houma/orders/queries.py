@@ -11,6 +11,7 @@ from houma.errors import NotFoundError
 from houma.orders.models import Order
 from houma.orders.schemas import OrderListState
 from houma.pagination import PAGE_SIZE, TIME_CURSOR
+from houma.periods import Period
 
 SELECT_ORDERS = select(Order).options(
     joinedload(Order.restaurant, innerjoin=True),
@@ -45,9 +46,9 @@ def list_customer_orders(
 
 
 def list_completed_orders(
-    session: Session, restaurant_id: UUID, cursor: str | None
+    session: Session, restaurant_id: UUID, period: Period, cursor: str | None
 ) -> OrdersAndCursor:
-    condition = (Order.restaurant_id == restaurant_id) & ~IS_ORDER_ACTIVE
+    condition = (Order.restaurant_id == restaurant_id) & period.build_condition(Order.completed_at)
     return list_newest_orders(session, condition, Order.completed_at, cursor)
 
 

@@ -11,6 +11,7 @@ from houma.orders.queries import list_active_orders, list_completed_orders
 from houma.orders.schemas import OrderList, OrderPage
 from houma.orders.views import build_order_read
 from houma.pagination import CursorParameter
+from houma.periods import DateParameter, PeriodUnit, build_period
 from houma.restaurants.membership import get_member_or_raise
 from houma.restaurants.parameters import RestaurantId
 from houma.runtime import AppRuntime
@@ -41,12 +42,14 @@ def list_order_history(
     runtime: AppRuntime,
     user: CurrentUser,
     restaurant_id: RestaurantId,
+    business_date: DateParameter = None,
     cursor: CursorParameter = None,
 ) -> OrderPage:
-    """The restaurant's completed orders, most recently completed first."""
+    """The orders completed on a business day (default: today), most recent first."""
     with runtime.open_read_session() as session:
         get_member_or_raise(session, restaurant_id, user.id)
-        orders, next_cursor = list_completed_orders(session, restaurant_id, cursor)
+        day = build_period(PeriodUnit.DAY, business_date)
+        orders, next_cursor = list_completed_orders(session, restaurant_id, day, cursor)
         items = [build_order_read(order, Actor.RESTAURANT) for order in orders]
         return OrderPage(items=items, next_cursor=next_cursor)
 

@@ -1,3 +1,6 @@
+from datetime import timedelta
+
+from houma.clock import get_business_date, get_current_time
 from houma.pagination import PAGE_SIZE
 from tests.factories import create_restaurant, create_user
 from tests.order_steps import build_order_body, place_order, post_order, read_json, set_status
@@ -28,6 +31,15 @@ def test_pages_cover_every_order_once(client, customer, restaurant):
         first_page, cursor = list_numbers(client, user, url)
         assert first_page == list(range(1001 + PAGE_SIZE, 1001, -1))
         assert list_numbers(client, user, url, cursor=cursor) == ([1001], None)
+
+
+def test_history_lists_one_business_day(client, customer, restaurant, order):
+    set_status(client, customer, order, "cancelled")
+    url = f"/restaurants/{restaurant.id}/orders/history"
+    today = get_business_date(get_current_time())
+
+    assert list_numbers(client, restaurant.owner, url, date=today) == ([1001], None)
+    assert list_numbers(client, restaurant.owner, url, date=today - timedelta(days=1)) == ([], None)
 
 
 def test_board_lists_active_orders_oldest_first(client, customer, restaurant, order):
