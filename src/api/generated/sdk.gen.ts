@@ -642,7 +642,7 @@ export const listBoardOrders = <ThrowOnError extends boolean = true>(options: Op
 /**
  * List Order History
  *
- * The restaurant's completed orders, most recently completed first.
+ * The orders completed on a business day (default: today), most recent first.
  */
 export const listOrderHistory = <ThrowOnError extends boolean = true>(options: Options<ListOrderHistoryData, ThrowOnError>): RequestResult<ListOrderHistoryResponses, ListOrderHistoryErrors, ThrowOnError> => (options.client ?? client).get<ListOrderHistoryResponses, ListOrderHistoryErrors, ThrowOnError>({
     responseType: 'json',

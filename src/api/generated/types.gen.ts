@@ -4744,6 +4744,10 @@ export type ListOrderHistoryData = {
     };
     query?: {
         /**
+         * Date
+         */
+        date?: string | null;
+        /**
          * Cursor
          */
         cursor?: string | null;
