@@ -38,6 +38,15 @@ export function formatDate(instant: Instant, utcOffsetMinutes: number, language:
     .format('D MMMM YYYY');
 }
 
+/** "janvier 2027". */
+export function formatMonth(
+  instant: Instant,
+  utcOffsetMinutes: number,
+  language: Language,
+): string {
+  return toLocalTime(instant, utcOffsetMinutes).locale(DAYJS_LOCALES[language]).format('MMMM YYYY');
+}
+
 /** Calendar days from today: -1 is yesterday and 1 is tomorrow. */
 export function getDayOffset(instant: Instant, { nowMs, utcOffsetMinutes }: Clock): number {
   const today = toLocalTime(nowMs, utcOffsetMinutes).startOf('day');

@@ -8,6 +8,7 @@ import {
   formatDate,
   formatDay,
   formatDayAndTime,
+  formatMonth,
   formatTimeAgo,
   formatWeekday,
   type Instant,
@@ -24,6 +25,8 @@ function createFormatters(language: Language) {
     minuteRange: (from: number, to: number) => formatMinuteRange(from, to, language),
     date: (instant: Instant, utcOffsetMinutes: number) =>
       formatDate(instant, utcOffsetMinutes, language),
+    month: (instant: Instant, utcOffsetMinutes: number) =>
+      formatMonth(instant, utcOffsetMinutes, language),
     day: (instant: Instant, clock: Clock) => formatDay(instant, clock, language),
     dayAndTime: (instant: Instant, clock: Clock) => formatDayAndTime(instant, clock, language),
     timeAgo: (instant: Instant, nowMs: number) => formatTimeAgo(instant, nowMs, language),

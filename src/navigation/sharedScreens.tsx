@@ -2,6 +2,7 @@ import { PrivacyScreen } from '../features/account/PrivacyScreen';
 import { AlertsScreen } from '../features/alerts/AlertsScreen';
 import { CourierApplicationScreen } from '../features/courier/CourierApplicationScreen';
 import { DeliveryScreen } from '../features/delivery/DeliveryScreen';
+import { StatementScreen } from '../features/cash/StatementScreen';
 import { SignInCodeScreen } from '../features/signIn/SignInCodeScreen';
 import { SignInScreen } from '../features/signIn/SignInScreen';
 import { Stack } from './navigators';
@@ -19,5 +20,6 @@ export const sharedScreens = (
     <Stack.Screen name="Alerts" component={AlertsScreen} />
     <Stack.Screen name="CourierApplication" component={CourierApplicationScreen} />
     <Stack.Screen name="Delivery" component={DeliveryScreen} />
+    <Stack.Screen name="Statement" component={StatementScreen} />
   </>
 );

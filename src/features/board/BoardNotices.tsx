@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ManagedRestaurant } from '../../api/generated';
 import { Banner } from '../../components';
+import { RestaurantNotices } from '../myRestaurant/RestaurantNotices';
 import { type OrderGroups, type Segment, SEGMENTS } from './segments';
 
 type BoardNoticesProps = {
@@ -11,11 +12,12 @@ type BoardNoticesProps = {
   onSegmentChange: (segment: Segment) => void;
 };
 
-/** What needs attention outside the selected segment. */
-export function BoardNotices({ groups, segment, onSegmentChange }: BoardNoticesProps) {
+/** The restaurant's state, and the alerts of orders outside the selected segment. */
+export function BoardNotices({ restaurant, groups, segment, onSegmentChange }: BoardNoticesProps) {
   const { t } = useTranslation('board');
   return (
     <>
+      <RestaurantNotices restaurant={restaurant} />
       {SEGMENTS.filter(other => other !== segment).map(other => {
         const order = groups[other].find(({ hasNoCourierAlert }) => hasNoCourierAlert);
         return (

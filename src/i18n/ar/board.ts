@@ -119,6 +119,14 @@ export const board: Catalog<'board'> = {
     placedAt: 'وصل عند {{time}}',
     extended: 'الطلب رقم {{number}}: جاهز عند {{time}}.',
   },
+  history: {
+    title: 'السجل',
+    detail: 'الطلبات السابقة والمداخيل',
+    empty: {
+      title: 'لا توجد طلبات في هذا اليوم',
+      message: 'تظهر هنا الطلبات المنتهية مع مداخيل اليوم.',
+    },
+  },
   change: {
     message: 'الطلب رقم {{number}}. {{change}}',
     rejected: 'رُفض من هاتف آخر.',

@@ -1,3 +1,115 @@
 import type { Catalog } from '../Catalog';
 
-export const cash: Catalog<'cash'> = {};
+export const cash: Catalog<'cash'> = {
+  deliveryCount_zero: 'لا توجد توصيلات',
+  deliveryCount_one: 'توصيلة واحدة',
+  deliveryCount_two: 'توصيلتان',
+  deliveryCount_few: '{{count}} توصيلات',
+  deliveryCount_many: '{{count}} توصيلة',
+  deliveryCount_other: '{{count}} توصيلة',
+  orderCount_zero: 'لا توجد طلبات',
+  orderCount_one: 'طلب واحد',
+  orderCount_two: 'طلبان',
+  orderCount_few: '{{count}} طلبات',
+  orderCount_many: '{{count}} طلبًا',
+  orderCount_other: '{{count}} طلب',
+  period: {
+    units: {
+      day: 'يوم',
+      week: 'أسبوع',
+      month: 'شهر',
+    },
+    current: {
+      day: 'اليوم',
+      week: 'هذا الأسبوع',
+      month: 'هذا الشهر',
+    },
+    previous: {
+      day: 'اليوم السابق',
+      week: 'الأسبوع السابق',
+      month: 'الشهر السابق',
+    },
+    next: {
+      day: 'اليوم التالي',
+      week: 'الأسبوع التالي',
+      month: 'الشهر التالي',
+    },
+    weekOf: 'أسبوع {{date}}',
+  },
+  earnings: {
+    title: 'الأرباح',
+    due: 'المستحق للمطاعم',
+    dueToCourier: 'المستحق لك لدى المطاعم',
+    jobs: 'التوصيلات',
+    jobOwed: '{{amount}} للمطعم',
+    failed: 'لم تُسلَّم',
+    empty: {
+      title: 'لا توجد توصيلات في هذه الفترة',
+      message: 'تظهر هنا كل توصيلة مع أجرتها.',
+    },
+  },
+  totals: {
+    title: 'النقد',
+    collected: 'المقبوض من الزبائن',
+    refunded: 'المُرجَع إلى الموصّل',
+    advance: 'تسبيق عن توصيلة جارية',
+    carried: 'رصيد الأيام الأخرى',
+  },
+  balance: {
+    settled: 'لا شيء مستحق',
+    receivable: 'مستحق لك',
+    payable: 'مستحق عليك',
+  },
+  courier: {
+    statements: 'الحساب مع المطاعم',
+    explanation: 'تحتفظ بأجرة التوصيل وتسلّم ثمن الأطباق للمطعم.',
+    kept: 'أرباحك التي تحتفظ بها',
+    paid: 'ما سلّمته',
+    payableHint: 'سلّم المبلغ للمطعم، وهو من يسجّل الدفعة.',
+    record: 'تسجيل مبلغ مسترجَع',
+  },
+  restaurant: {
+    statements: 'الحساب مع الموصّلين',
+    statementsDetail: 'الأرصدة والدفعات',
+    explanation: 'يحتفظ موصّل حومة بأجرة التوصيل ويسلّمك ثمن الأطباق.',
+    kept: 'أجرة الموصّل',
+    paid: 'ما استلمته',
+    payableHint: 'أرجِع المبلغ للموصّل، وهو من يسجّل استرجاعه.',
+    record: 'تسجيل دفعة',
+  },
+  noStatements: {
+    title: 'كل الحسابات مسوّاة',
+    message: 'لا يوجد رصيد ولا توصيلات في هذه الفترة.',
+  },
+  payments: {
+    title: 'كل الدفعات',
+    empty: 'لا توجد دفعات بعد.',
+    payment: 'دفعة',
+    refund: 'مبلغ مسترجَع',
+    adjustment: 'تصحيح من حومة',
+    counter: 'في المطعم، رقم {{number}}',
+  },
+  form: {
+    message: 'سجّل فقط المبلغ الذي استلمته فعلًا. لا يمكن التراجع عن ذلك.',
+    amount: 'المبلغ المستلَم',
+    hint: '{{amount}} كحد أقصى',
+    notPositive: 'أدخل مبلغًا أكبر من 0.',
+    recorded: 'تم تسجيل {{amount}}',
+  },
+  counter: {
+    record: 'قبضتُ من الموصّل',
+    paid: 'دفع الموصّل {{amount}}',
+  },
+  takings: {
+    title: 'مداخيل اليوم',
+    orderCount: 'مكتملة',
+    cancelledCount: 'ملغاة',
+    rejectedCount: 'مرفوضة',
+    modes: {
+      platform_delivery: 'موصّل حومة',
+      self_delivery: 'موصّل المطعم',
+      pickup: 'استلام',
+    },
+    note: 'دون أجرة موصّلي حومة. ينتهي اليوم عند 05:00.',
+  },
+};

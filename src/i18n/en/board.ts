@@ -119,6 +119,14 @@ export const board: Catalog<'board'> = {
     placedAt: 'Placed at {{time}}',
     extended: 'Order no.\u00A0{{number}}: ready at {{time}}.',
   },
+  history: {
+    title: 'History',
+    detail: 'Past orders and takings',
+    empty: {
+      title: 'No orders on this day',
+      message: 'Finished orders appear here, with the day’s takings.',
+    },
+  },
   change: {
     message: 'Order no.\u00A0{{number}}. {{change}}',
     rejected: 'Already rejected on another phone.',

@@ -117,6 +117,14 @@ export const board = {
     placedAt: 'Reçue à {{time}}',
     extended: 'Commande n°\u00A0{{number}}\u00A0: prête à {{time}}.',
   },
+  history: {
+    title: 'Historique',
+    detail: 'Commandes passées et recette',
+    empty: {
+      title: 'Aucune commande ce jour-là',
+      message: 'Les commandes terminées s’affichent ici, avec la recette du jour.',
+    },
+  },
   change: {
     message: 'Commande n°\u00A0{{number}}. {{change}}',
     rejected: 'Déjà refusée sur un autre téléphone.',

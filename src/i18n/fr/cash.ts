@@ -1,1 +1,105 @@
-export const cash = {} as const;
+export const cash = {
+  deliveryCount_one: '{{count}} course livrée',
+  deliveryCount_other: '{{count}} courses livrées',
+  orderCount_one: '{{count}} commande',
+  orderCount_other: '{{count}} commandes',
+  period: {
+    units: {
+      day: 'Jour',
+      week: 'Semaine',
+      month: 'Mois',
+    },
+    current: {
+      day: 'Aujourd’hui',
+      week: 'Cette semaine',
+      month: 'Ce mois-ci',
+    },
+    previous: {
+      day: 'Jour précédent',
+      week: 'Semaine précédente',
+      month: 'Mois précédent',
+    },
+    next: {
+      day: 'Jour suivant',
+      week: 'Semaine suivante',
+      month: 'Mois suivant',
+    },
+    weekOf: 'Semaine du {{date}}',
+  },
+  earnings: {
+    title: 'Gains',
+    due: 'Dû aux restaurants',
+    dueToCourier: 'Les restaurants vous doivent',
+    jobs: 'Courses',
+    jobOwed: '{{amount}} au restaurant',
+    failed: 'Non livrée',
+    empty: {
+      title: 'Aucune course sur cette période',
+      message: 'Chaque course livrée s’affiche ici avec votre gain.',
+    },
+  },
+  totals: {
+    title: 'Espèces',
+    collected: 'Encaissé auprès des clients',
+    refunded: 'Remboursé au livreur',
+    advance: 'Avance sur une course en cours',
+    carried: 'Solde des autres jours',
+  },
+  balance: {
+    settled: 'Rien à régler',
+    receivable: 'Vous doit',
+    payable: 'Vous devez',
+  },
+  courier: {
+    statements: 'Espèces par restaurant',
+    explanation: 'Vous gardez les frais de livraison et remettez le prix des plats au restaurant.',
+    kept: 'Vos gains, à garder',
+    paid: 'Déjà remis',
+    payableHint: 'Remettez les espèces au restaurant\u00A0: c’est lui qui enregistre le paiement.',
+    record: 'Noter un remboursement',
+  },
+  restaurant: {
+    statements: 'Espèces des livreurs',
+    statementsDetail: 'Soldes et paiements',
+    explanation: 'Un livreur Houma garde les frais de livraison et vous doit le prix des plats.',
+    kept: 'Gardé par le livreur',
+    paid: 'Déjà reçu',
+    payableHint: 'Rendez les espèces au livreur\u00A0: c’est lui qui enregistre le remboursement.',
+    record: 'Noter un paiement',
+  },
+  noStatements: {
+    title: 'Tout est réglé',
+    message: 'Aucun solde, et aucune course sur cette période.',
+  },
+  payments: {
+    title: 'Tous les paiements',
+    empty: 'Aucun paiement pour l’instant.',
+    payment: 'Paiement',
+    refund: 'Remboursement',
+    adjustment: 'Correction par Houma',
+    counter: 'Au comptoir, n°\u00A0{{number}}',
+  },
+  form: {
+    message: 'Notez seulement les espèces que vous avez en main. La saisie est définitive.',
+    amount: 'Montant reçu',
+    hint: '{{amount}} au plus',
+    notPositive: 'Saisissez un montant supérieur à 0.',
+    recorded: 'Montant noté\u00A0: {{amount}}',
+  },
+  counter: {
+    record: 'Reçu du livreur',
+    paid: '{{amount}} payés au comptoir',
+  },
+  takings: {
+    title: 'Recette du jour',
+    orderCount: 'Servies',
+    cancelledCount: 'Annulées',
+    rejectedCount: 'Refusées',
+    modes: {
+      platform_delivery: 'Livreur Houma',
+      self_delivery: 'Notre livreur',
+      pickup: 'À emporter',
+    },
+    note: 'Hors frais gardés par les livreurs Houma. La journée se termine à 05:00.',
+  },
+} as const;

@@ -1,3 +1,5 @@
 export type CourierTabParamList = { Jobs: undefined; Earnings: undefined };
 
-export type CourierParamList = {};
+export type CourierParamList = {
+  CourierStatements: undefined;
+};

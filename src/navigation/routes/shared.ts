@@ -1,8 +1,11 @@
+import type { PeriodUnit } from '../../api/generated';
+import type { StatementRef } from '../../features/cash/cashQueries';
 import type { Destination } from '../../lib/navigation';
 
 export type SharedTabParamList = { Account: undefined };
 
 export type SharedParamList = {
+  Statement: StatementRef & { period: PeriodUnit };
   SignIn: { destination?: Destination } | undefined;
   SignInCode: { phone: string; destination?: Destination };
   Privacy: undefined;

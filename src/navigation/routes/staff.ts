@@ -1,3 +1,6 @@
 export type StaffTabParamList = { Board: undefined; Menu: undefined; Settings: undefined };
 
-export type StaffParamList = {};
+export type StaffParamList = {
+  RestaurantHistory: { restaurantId: string };
+  RestaurantStatements: { restaurantId: string };
+};

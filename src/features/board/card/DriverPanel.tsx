@@ -4,6 +4,7 @@ import type { OrderRead } from '../../../api/generated';
 import { useServerFormat } from '../../../api/useServerFormat';
 import { Card, IconText, ListRow } from '../../../components';
 import { useAppNavigation } from '../../../lib/navigation';
+import { CounterPayment } from '../../cash/CounterPayment';
 import { CallButton } from '../../orders/CallButton';
 import { useUser } from '../../session/sessionStore';
 
@@ -55,6 +56,9 @@ export function DriverPanel({ order }: { order: OrderRead }) {
           subtitle={state}
           end={<CallButton {...courier} size={40} />}
         />
+      )}
+      {order.dispatch === 'platform' && order.courierId && (
+        <CounterPayment order={order} courierId={order.courierId} />
       )}
     </Card>
   );
