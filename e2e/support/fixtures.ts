@@ -1,4 +1,10 @@
-import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type Page,
+  type Response,
+} from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { PreviewOptions } from '../../dev/preview/PreviewControl';
@@ -19,7 +25,11 @@ import { launchApp } from './phone';
 
 export type PhoneFixtureOptions = { language: string };
 
-type PhoneOptions = PreviewOptions & { user?: Actor };
+type PhoneOptions = PreviewOptions & {
+  user?: Actor;
+  /** Receives every HTTP response, from the launch on. */
+  onResponse?: (response: Response) => void;
+};
 
 type Fixtures = {
   /** The app's text in `language`: `t('common:actions.save')`. */
@@ -50,11 +60,12 @@ export const test = base.extend<Fixtures & PhoneFixtureOptions>({
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
 
-    await use(async ({ user, ...options } = {}) => {
+    await use(async ({ user, onResponse, ...options } = {}) => {
       const context = await browser.newContext();
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
+      page.on('response', response => onResponse?.(response));
       await launchApp(page, {
         languageCode: language,
         position: location,

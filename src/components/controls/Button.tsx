@@ -46,10 +46,12 @@ export function Button({
   const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   const textVariant = size === 'compact' ? 'label' : 'subtitle';
   const hasAmount = amount !== undefined;
+  // With a count, the platform builds the name from the visible text.
+  const defaultLabel = count === undefined ? joinLabels(label, amount) : undefined;
 
   return (
     <Touchable
-      aria-label={accessibilityLabel ?? joinLabels(count, label, amount)}
+      aria-label={accessibilityLabel ?? defaultLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

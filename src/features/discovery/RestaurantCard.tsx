@@ -1,19 +1,28 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MatchedDish, OrderMode, RestaurantSummary } from '../../api/generated';
 import { usePhotoUrl } from '../../api/usePhotoUrl';
 import { Badge, Card, Column, IconText, RemoteImage, Row, Text, Thumbnail } from '../../components';
 import { isolateText } from '../../i18n';
+import { useAppNavigation } from '../../lib/navigation';
 import { useFormat } from '../../lib/useFormat';
 import { spacing } from '../../theme';
 import { RestaurantName } from '../restaurant/RestaurantName';
 
 export const CARD_COVER_HEIGHT = 128;
-const ROW_THUMBNAIL_SIZE = 76;
+export const ROW_THUMBNAIL_SIZE = 76;
+/** On a narrower screen, two badges leave no room for the duration on their line. */
+const MIN_SINGLE_LINE_WIDTH = 384;
 
 type RestaurantProps = { restaurant: RestaurantSummary; mode: OrderMode };
-type PressableRestaurantProps = RestaurantProps & { onPress: () => void };
+
+function useOpenRestaurant({ id, matchedDish }: RestaurantSummary): () => void {
+  const navigation = useAppNavigation();
+  return () =>
+    navigation.navigate('Restaurant', { restaurantId: id, matchedItemId: matchedDish?.id });
+}
 
 function useDurationText({ restaurant, mode }: RestaurantProps): string {
   const { t } = useTranslation('discovery');
@@ -54,29 +63,43 @@ function MatchedDishLine({ dish }: { dish: MatchedDish }) {
   );
 }
 
-export function RestaurantCard({ onPress, ...props }: PressableRestaurantProps) {
+export const RestaurantCard = memo((props: RestaurantProps) => {
+  const openRestaurant = useOpenRestaurant(props.restaurant);
   const format = useFormat();
   const { id, name, coverUrl, categoryNames, distanceKm } = props.restaurant;
   const coverUri = usePhotoUrl(coverUrl);
   const durationText = useDurationText(props);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const duration = (
+    <Text variant="bodySmall" weight="medium">
+      {durationText}
+    </Text>
+  );
 
   return (
-    <Card padding="none" onPress={onPress}>
+    <Card padding="none" onPress={openRestaurant}>
       <RemoteImage uri={coverUri} id={id} name={name} height={CARD_COVER_HEIGHT} />
       <Column gap="sm" style={styles.cardBody}>
         <Column>
           <RestaurantName name={name} />
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-            {categoryNames.join(' · ')}
-          </Text>
+          <Row>
+            <Text
+              variant="bodySmall"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.categories}
+            >
+              {categoryNames.join(' · ')}
+            </Text>
+            {isNarrow && duration}
+          </Row>
         </Column>
         <Row>
           <Row isFlexible isWrapping>
             <ServiceBadges {...props} />
           </Row>
-          <Text variant="bodySmall" weight="medium">
-            {durationText}
-          </Text>
+          {!isNarrow && duration}
         </Row>
       </Column>
       <Badge
@@ -87,16 +110,17 @@ export function RestaurantCard({ onPress, ...props }: PressableRestaurantProps) 
       />
     </Card>
   );
-}
+});
 
-export function RestaurantRow({ onPress, ...props }: PressableRestaurantProps) {
+export const RestaurantRow = memo((props: RestaurantProps) => {
+  const openRestaurant = useOpenRestaurant(props.restaurant);
   const format = useFormat();
   const { id, name, thumbnailUrl, distanceKm, matchedDish } = props.restaurant;
   const thumbnailUri = usePhotoUrl(thumbnailUrl);
   const durationText = useDurationText(props);
 
   return (
-    <Card padding="md" onPress={onPress}>
+    <Card padding="md" onPress={openRestaurant}>
       <Row gap="md" align="flex-start">
         <Thumbnail uri={thumbnailUri} id={id} name={name} size={ROW_THUMBNAIL_SIZE} />
         <Column gap="sm" isFlexible>
@@ -114,9 +138,10 @@ export function RestaurantRow({ onPress, ...props }: PressableRestaurantProps) {
       {matchedDish && <MatchedDishLine dish={matchedDish} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cardBody: { padding: spacing.md },
+  categories: { flex: 1 },
   distance: { position: 'absolute', top: spacing.md, start: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedScrollHandler } from 'react-native-reanimated';
@@ -13,13 +13,12 @@ import {
   SectionHeader,
   SkeletonList,
 } from '../../components';
-import { useAppNavigation } from '../../lib/navigation';
 import { colors, spacing } from '../../theme';
 import { useBrowsingLocation } from '../location/browsingLocationStore';
 import { HEADER_OVERLAP } from './HomeHeader';
 import { buildListEntries, type ListEntry } from './listEntries';
 import { NoRestaurants } from './NoRestaurants';
-import { RestaurantCard, RestaurantRow } from './RestaurantCard';
+import { RestaurantCard, RestaurantRow, ROW_THUMBNAIL_SIZE } from './RestaurantCard';
 import { RestaurantListSkeleton } from './RestaurantListSkeleton';
 import { type RestaurantFilters, useRestaurantList } from './useRestaurantList';
 
@@ -42,7 +41,6 @@ export function RestaurantList({
   onClearFilters,
 }: RestaurantListProps) {
   const { t } = useTranslation(['discovery', 'common']);
-  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const location = useBrowsingLocation();
   const list = useRestaurantList(location, filters);
@@ -50,10 +48,7 @@ export function RestaurantList({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const isSearch = filters.query !== '';
-  const entries = useMemo(
-    () => buildListEntries(list.data?.pages.flatMap(page => page.items) ?? [], isSearch),
-    [list.data, isSearch],
-  );
+  const entries = buildListEntries(list.data?.pages.flatMap(page => page.items) ?? [], isSearch);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -66,7 +61,7 @@ export function RestaurantList({
   }
 
   function loadNextPage() {
-    if (list.hasNextPage && !list.isFetching) {
+    if (list.hasNextPage && !list.isFetching && !list.isError) {
       void list.fetchNextPage();
     }
   }
@@ -74,7 +69,7 @@ export function RestaurantList({
   const renderEntry: ListRenderItem<ListEntry> = ({ item: entry }) => {
     if (entry.type === 'section') {
       return (
-        <View style={styles.section}>
+        <View style={styles.entry}>
           <SectionHeader
             variant="title"
             title={t(`sections.${entry.id}`)}
@@ -83,16 +78,10 @@ export function RestaurantList({
         </View>
       );
     }
-    const { restaurant } = entry;
     const Restaurant = entry.type === 'card' ? RestaurantCard : RestaurantRow;
-    const params = { restaurantId: restaurant.id, matchedItemId: restaurant.matchedDish?.id };
     return (
-      <View style={styles.restaurant}>
-        <Restaurant
-          restaurant={restaurant}
-          mode={filters.mode}
-          onPress={() => navigation.navigate('Restaurant', params)}
-        />
+      <View style={styles.entry}>
+        <Restaurant restaurant={entry.restaurant} mode={filters.mode} />
       </View>
     );
   };
@@ -101,17 +90,22 @@ export function RestaurantList({
     if (list.isError) {
       return <ErrorState onRetry={list.refetch} isRetrying={list.isFetching} />;
     }
-    if (list.data) {
+    // A stored page has no update time, and an empty one says nothing about now.
+    if (list.dataUpdatedAt > 0) {
       return <NoRestaurants filters={filters} onClearFilters={onClearFilters} />;
     }
-    return isSearch ? <SkeletonList thumbnailSize={76} /> : <RestaurantListSkeleton />;
+    return isSearch ? (
+      <SkeletonList thumbnailSize={ROW_THUMBNAIL_SIZE} />
+    ) : (
+      <RestaurantListSkeleton />
+    );
   }
 
   function renderFooter(): ReactElement | null {
     if (list.isFetchingNextPage) {
-      return <SkeletonList rowCount={1} thumbnailSize={76} />;
+      return <SkeletonList rowCount={1} thumbnailSize={ROW_THUMBNAIL_SIZE} />;
     }
-    const action = { label: t('common:actions.retry'), onPress: loadNextPage };
+    const action = { label: t('common:actions.retry'), onPress: () => list.fetchNextPage() };
     return list.isFetchNextPageError ? (
       <Banner tone="error" message={t('nextPageError')} action={action} />
     ) : null;
@@ -155,6 +149,5 @@ export function RestaurantList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: BOTTOM_BAR_CLEARANCE },
   header: { paddingTop: HEADER_OVERLAP + spacing.md, paddingBottom: spacing.md },
-  section: { paddingBottom: spacing.md },
-  restaurant: { paddingBottom: spacing.md },
+  entry: { paddingBottom: spacing.md },
 });

@@ -41,56 +41,53 @@ type MenuItemRowProps = {
   onPress: (item: MenuItemRead) => void;
 };
 
-export const MenuItemRow = memo(function MenuItemRow({
-  item,
-  hasDivider,
-  isHighlighted,
-  onPress,
-}: MenuItemRowProps) {
-  const { t } = useTranslation('restaurant');
-  const format = useFormat();
-  const thumbnailUri = usePhotoUrl(item.thumbnailUrl);
-  const color = item.available ? 'textPrimary' : 'textSecondary';
+export const MenuItemRow = memo(
+  ({ item, hasDivider, isHighlighted, onPress }: MenuItemRowProps) => {
+    const { t } = useTranslation('restaurant');
+    const format = useFormat();
+    const thumbnailUri = usePhotoUrl(item.thumbnailUrl);
+    const color = item.available ? 'textPrimary' : 'textSecondary';
 
-  return (
-    <Touchable
-      disabled={!item.available}
-      onPress={() => onPress(item)}
-      style={[styles.row, isHighlighted && styles.highlighted]}
-    >
-      <Row gap="md" style={[styles.content, hasDivider && styles.divided]}>
-        <Column gap="xs" isFlexible style={styles.details}>
-          <Text variant="subtitle" color={color}>
-            {item.name}
-          </Text>
-          {item.description ? (
-            <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
-              {item.description}
+    return (
+      <Touchable
+        disabled={!item.available}
+        onPress={() => onPress(item)}
+        style={[styles.row, isHighlighted && styles.highlighted]}
+      >
+        <Row gap="md" style={[styles.content, hasDivider && styles.divided]}>
+          <Column gap="xs" isFlexible style={styles.details}>
+            <Text variant="subtitle" color={color}>
+              {item.name}
             </Text>
-          ) : null}
-          <Row isWrapping>
-            <Text variant="label" color={color}>
-              {format.money(item.priceMad)}
-            </Text>
-            {!item.available && <Badge label={t('soldOut')} isInline />}
-          </Row>
-        </Column>
-        <View>
-          {thumbnailUri && (
-            <Thumbnail
-              uri={thumbnailUri}
-              id={item.id}
-              name={item.name}
-              size={THUMBNAIL_SIZE}
-              isDimmed={!item.available}
-            />
-          )}
-          {item.available && <AddMark itemId={item.id} isOnPhoto={thumbnailUri !== null} />}
-        </View>
-      </Row>
-    </Touchable>
-  );
-});
+            {item.description ? (
+              <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+                {item.description}
+              </Text>
+            ) : null}
+            <Row isWrapping>
+              <Text variant="label" color={color}>
+                {format.money(item.priceMad)}
+              </Text>
+              {!item.available && <Badge label={t('soldOut')} isInline />}
+            </Row>
+          </Column>
+          <View>
+            {thumbnailUri && (
+              <Thumbnail
+                uri={thumbnailUri}
+                id={item.id}
+                name={item.name}
+                size={THUMBNAIL_SIZE}
+                isDimmed={!item.available}
+              />
+            )}
+            {item.available && <AddMark itemId={item.id} isOnPhoto={thumbnailUri !== null} />}
+          </View>
+        </Row>
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg },

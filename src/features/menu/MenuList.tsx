@@ -77,6 +77,7 @@ export function MenuList({
         <RestaurantBar
           restaurant={restaurant}
           isCollapsed={scroll.isCollapsed}
+          hasTitle={scroll.isNameHidden}
           onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
         />
         {scroll.areChipsPinned && chips}
@@ -118,5 +119,5 @@ export function MenuList({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   overlay: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1 },
-  category: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  category: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxs },
 });

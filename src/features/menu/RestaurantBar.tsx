@@ -15,10 +15,11 @@ import { useOpenStateText } from './useOpenStateText';
 type RestaurantBarProps = Pick<ViewProps, 'onLayout'> & {
   restaurant: RestaurantDetails;
   isCollapsed: boolean;
+  hasTitle: boolean;
 };
 
 /** Two buttons over the cover, which become a titled header once the cover has scrolled away. */
-export function RestaurantBar({ restaurant, isCollapsed, onLayout }: RestaurantBarProps) {
+export function RestaurantBar({ restaurant, isCollapsed, hasTitle, onLayout }: RestaurantBarProps) {
   const { t } = useTranslation(['restaurant', 'common']);
   const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
@@ -44,8 +45,8 @@ export function RestaurantBar({ restaurant, isCollapsed, onLayout }: RestaurantB
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <Row gap="md" pointerEvents="box-none" style={[styles.row, { marginTop: top }]}>
         <BackButton tone={tone} onPress={navigation.goBack} />
-        <Animated.View style={[styles.title, fadeStyle]}>
-          {isCollapsed && (
+        <View style={styles.title}>
+          {hasTitle && (
             <>
               <Text variant="title" numberOfLines={1}>
                 {restaurant.name}
@@ -55,7 +56,7 @@ export function RestaurantBar({ restaurant, isCollapsed, onLayout }: RestaurantB
               </Text>
             </>
           )}
-        </Animated.View>
+        </View>
         <HeartToggle
           accessibilityLabel={t('favourite')}
           tone={tone}

@@ -5,8 +5,10 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { MenuRow } from './menuRows';
 
 /** Longer than an animated scroll, which passes over other categories on its way. */
-const CHIP_SCROLL_DURATION_MS = 800;
+const JUMP_DURATION_MS = 800;
 const OFFSET_TOLERANCE = 2;
+/** From the top of the overview panel to the end of the name's first line. */
+const NAME_HEIGHT = 48;
 
 type MenuLayout = {
   rows: MenuRow[];
@@ -19,6 +21,7 @@ type MenuLayout = {
 type MenuScroll = {
   listRef: RefObject<FlashListRef<MenuRow> | null>;
   isCollapsed: boolean;
+  isNameHidden: boolean;
   areChipsPinned: boolean;
   activeCategoryId: string | undefined;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
@@ -34,19 +37,16 @@ export function useMenuScroll({
   chipsHeight,
 }: MenuLayout): MenuScroll {
   const listRef = useRef<FlashListRef<MenuRow>>(null);
-  const chipPressTimeMs = useRef(-Infinity);
+  const jumpTimeMs = useRef(-Infinity);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const [areChipsPinned, setAreChipsPinned] = useState(false);
   const [activeCategoryId, setActiveCategoryId] = useState<string>();
   const pinnedHeight = barHeight + chipsHeight;
 
-  function findCategoryId(menuOffset: number): string | undefined {
-    return rows
-      .filter(
-        (row, index) =>
-          row.type === 'category' && (listRef.current?.getLayout(index)?.y ?? 0) <= menuOffset,
-      )
-      .at(-1)?.id;
+  function selectLastCategory(isReached: (rowIndex: number) => boolean) {
+    const categories = rows.filter((row, index) => row.type === 'category' && isReached(index));
+    setActiveCategoryId(categories.at(-1)?.id);
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -54,35 +54,34 @@ export function useMenuScroll({
     const offset = contentOffset.y + OFFSET_TOLERANCE;
     const menuOffset = offset + pinnedHeight - (listRef.current?.getFirstItemOffset() ?? 0);
     setIsCollapsed(offset > collapseOffset);
+    setIsNameHidden(offset > collapseOffset + NAME_HEIGHT);
     setAreChipsPinned(menuOffset >= 0);
-    if (Date.now() - chipPressTimeMs.current > CHIP_SCROLL_DURATION_MS) {
+    if (Date.now() - jumpTimeMs.current > JUMP_DURATION_MS) {
       // The last category may be too short to ever reach the chips.
-      const isAtEnd =
-        contentOffset.y > 0 && offset + layoutMeasurement.height >= contentSize.height;
-      setActiveCategoryId(findCategoryId(isAtEnd ? Infinity : menuOffset));
+      const isAtEnd = menuOffset >= 0 && offset + layoutMeasurement.height >= contentSize.height;
+      selectLastCategory(
+        index => isAtEnd || (listRef.current?.getLayout(index)?.y ?? 0) <= menuOffset,
+      );
     }
   }
 
   function scrollToRow(rowId: string, animated: boolean) {
     const index = rows.findIndex(row => row.id === rowId);
     if (index >= 0) {
+      jumpTimeMs.current = Date.now();
+      selectLastCategory(rowIndex => rowIndex <= index);
       void listRef.current?.scrollToIndex({ index, animated, viewOffset: -pinnedHeight });
     }
-  }
-
-  function scrollToCategory(categoryId: string) {
-    chipPressTimeMs.current = Date.now();
-    setActiveCategoryId(categoryId);
-    scrollToRow(categoryId, true);
   }
 
   return {
     listRef,
     isCollapsed,
+    isNameHidden,
     areChipsPinned,
     activeCategoryId: activeCategoryId ?? rows[0]?.id,
     handleScroll,
-    scrollToCategory,
+    scrollToCategory: categoryId => scrollToRow(categoryId, true),
     scrollToItem: itemId => scrollToRow(itemId, false),
   };
 }

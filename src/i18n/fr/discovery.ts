@@ -3,7 +3,7 @@ export const discovery = {
   pickUpNear: 'À emporter près de',
   locating: 'Localisation…',
   changeLanguage: '{{glyph}}, changer de langue',
-  search: 'Chercher un restaurant ou un plat',
+  search: 'Restaurant ou plat',
   favouritesOnly: 'Mes favoris uniquement',
   sections: {
     nearby: 'Près de vous',

@@ -1,0 +1,136 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createBasket,
+  createMenu,
+  createMenuItem,
+  createRestaurantDetails,
+  createUser,
+  renderScreen,
+  replyWithError,
+} from '../../testing';
+import { createLine } from './basket';
+import { BasketScreen } from './BasketScreen';
+import { getBasket, replaceBasket } from './basketStore';
+
+const tajine = createMenuItem({ options: [{ name: 'Frites', priceMad: 8 }] });
+
+function renderBasket({ restaurant: overrides, serverChanges, item = tajine, ...options } = {}) {
+  const restaurant = createRestaurantDetails(overrides);
+  const lines = [createLine(tajine, { qty: 1, options: [], note: '' })];
+  replaceBasket(createBasket({ restaurant, lines }));
+  return renderScreen(BasketScreen, {
+    ...options,
+    api: {
+      'GET /restaurants/:id': { ...restaurant, ...serverChanges },
+      'GET /restaurants/:id/menu': createMenu([item]),
+      ...options.api,
+    },
+  });
+}
+
+async function press(name, role = 'button') {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function getContinueButton() {
+  return screen.getByRole('button', { name: /^Continue/ });
+}
+
+test('sends a guest to sign-in with Checkout as the destination', async () => {
+  const { getLastNavigation } = await renderBasket();
+
+  await press(/^Continue/);
+
+  expect(getLastNavigation()).toEqual({
+    name: 'SignIn',
+    params: { destination: { name: 'Checkout' } },
+  });
+});
+
+test('sends a signed-in customer to Checkout', async () => {
+  const { getLastNavigation } = await renderBasket({ user: createUser() });
+
+  await press(/^Continue/);
+
+  expect(getLastNavigation().name).toBe('Checkout');
+});
+
+test('blocks a delivery below the minimum, but not a pickup', async () => {
+  await renderBasket({ restaurant: { minOrderMad: 61 } });
+  expect(screen.getByText(/Add 16.00\sMAD to get delivery, or switch to pickup/)).toBeVisible();
+  expect(getContinueButton()).toBeDisabled();
+
+  await press('Pickup', 'tab');
+
+  expect(getContinueButton()).toBeEnabled();
+});
+
+test('blocks pickup at a restaurant without it', async () => {
+  await renderBasket({ restaurant: { pickupEnabled: false } });
+
+  await press('Pickup', 'tab');
+
+  expect(screen.getByText(/does not offer pickup/)).toBeVisible();
+  expect(getContinueButton()).toBeDisabled();
+});
+
+test('blocks a closed restaurant and keeps the basket', async () => {
+  const openState = { status: 'closed', closesAt: null, opensAt: null };
+  await renderBasket({ serverChanges: { openState } });
+
+  expect(await screen.findByText(/is closed/)).toBeVisible();
+  expect(getContinueButton()).toBeDisabled();
+  expect(getBasket().lines).toHaveLength(1);
+});
+
+test('blocks a restaurant that is no longer listed', async () => {
+  await renderBasket({ api: { 'GET /restaurants/:id': replyWithError('not_found', 404) } });
+
+  expect(await screen.findByText(/no longer listed/)).toBeVisible();
+  expect(getContinueButton()).toBeDisabled();
+});
+
+test('shows the current delivery fee', async () => {
+  await renderBasket({ serverChanges: { deliveryFeeMad: 12 } });
+
+  expect(await screen.findByRole('button', { name: /^Continue, 57.00/ })).toBeVisible();
+});
+
+test('marks a sold-out line without changing it', async () => {
+  await renderBasket({ item: { ...tajine, available: false, priceMad: 50 } });
+
+  expect(await screen.findByText('Sold out')).toBeVisible();
+  expect(getBasket().lines).toMatchObject([{ unitPriceMad: 45 }]);
+});
+
+test('edits the options of a line', async () => {
+  await renderBasket({ serverChanges: { deliveryFeeMad: 12 } });
+  await screen.findByRole('button', { name: /^Continue, 57.00/ });
+
+  await press(/^Tajine de kefta/);
+  await press(/Frites/, 'checkbox');
+  await press(/^Update, 53.00/);
+
+  expect(getBasket().lines).toMatchObject([{ qty: 1, options: [{ name: 'Frites' }] }]);
+});
+
+test('edits the note of a line offline', async () => {
+  await renderBasket({ phone: { isOnline: false } });
+
+  await press(/^Tajine de kefta/);
+  await fireEvent.changeText(screen.getByLabelText('Note for the restaurant'), ' Sans sel ');
+  await press(/^Update/);
+
+  expect(getBasket().lines).toMatchObject([{ note: 'Sans sel', unitPriceMad: 45 }]);
+});
+
+test('clears the basket only after confirmation', async () => {
+  await renderBasket();
+  await press('Clear');
+  expect(getBasket()).not.toBeNull();
+
+  await press('Clear basket');
+
+  expect(await screen.findByText('Your basket is empty')).toBeVisible();
+});
