@@ -1,3 +1,4 @@
+export { createAddressRead } from './addressFactory';
 export { replyWithError, replyWithFailure } from './apiStub';
 export type { ApiStubs, StubbedRequest } from './apiStub';
 export {
@@ -8,7 +9,15 @@ export {
   createRestaurantDetails,
   createRestaurantSummary,
 } from './catalogFactories';
+export {
+  createCourier,
+  createCourierUser,
+  createDelivery,
+  createEarnings,
+  createJobOffer,
+} from './courierFactories';
 export { createId, createUser } from './factories';
+export { createManagedRestaurant } from './managedRestaurantFactory';
 export { createOrderLine, createOrderRead } from './orderFactory';
 export { renderScreen, renderWithProviders } from './renderScreen';
 export { setAppState, TEST_TOKEN } from './testEnvironment';

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, spacing } from '../../theme';
+import { radius, sizes, spacing } from '../../theme';
+
+const BOTTOM_CONTROL_OFFSET = radius.sheet + spacing.xl;
 
 type MapAreaProps = {
   /** The map, styled with `StyleSheet.absoluteFill`, and a CenterPin if it has one. */
@@ -11,20 +13,26 @@ type MapAreaProps = {
   topEnd?: ReactNode;
   bottomEnd?: ReactNode;
   /** The height that the map keeps before the panel starts to scroll. */
-  minHeight?: number;
+  minHeight?: DimensionValue;
 };
 
 /** Fills the space above a MapPanel and extends under the panel's rounded corners. */
 export function MapArea({ children, topStart, topEnd, bottomEnd, minHeight = 150 }: MapAreaProps) {
   const top = useSafeAreaInsets().top + spacing.sm;
+  const [height, setHeight] = useState(Infinity);
+  // The keyboard can leave too little height for two rows of controls.
+  const hasBottomRow = height >= top + 2 * sizes.touchTarget + BOTTOM_CONTROL_OFFSET;
   return (
-    <View style={[styles.area, { minHeight }]}>
+    <View
+      style={[styles.area, { minHeight }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {children}
       <View style={[styles.topControls, { top }]}>
         <View style={styles.control}>{topStart}</View>
         <View style={styles.control}>{topEnd}</View>
       </View>
-      <View style={styles.bottomControl}>{bottomEnd}</View>
+      {hasBottomRow && <View style={styles.bottomControl}>{bottomEnd}</View>}
     </View>
   );
 }
@@ -42,5 +50,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   control: { flexShrink: 1 },
-  bottomControl: { position: 'absolute', end: spacing.lg, bottom: radius.sheet + spacing.xl },
+  bottomControl: { position: 'absolute', end: spacing.lg, bottom: BOTTOM_CONTROL_OFFSET },
 });

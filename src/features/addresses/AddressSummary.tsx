@@ -9,7 +9,7 @@ type AddressSummaryProps = { address: AddressRead; end?: ReactNode };
 export function AddressSummary({ address, end }: AddressSummaryProps) {
   const { icon, title } = describeLabel(address.label);
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       <IconCircle icon={icon} />
       <Column isFlexible accessible>
         <Text variant="label">{title}</Text>

@@ -39,7 +39,7 @@ export function AddressPickerSheet({
           <RadioCard
             key={id}
             {...describeLabel(label)}
-            subtitle={[details, text].filter(Boolean).map(isolateText).join(' · ')}
+            subtitle={[details, text].filter(Boolean).map(isolateText).join('\n')}
             isChecked={id === selectedId}
             onPress={() => {
               sheetProps.onClose();

@@ -12,13 +12,23 @@ export function PickupCard({ checkout: { basket, restaurant } }: { checkout: Che
   const format = useFormat();
   const distanceKm = restaurant?.distanceKm ?? null;
   const details = [
-    isolateText(restaurant?.addressText ?? basket.restaurant.name),
+    isolateText(basket.restaurant.name),
     ...(distanceKm === null ? [] : [format.distance(distanceKm)]),
+  ];
+
+  const subtitleLines = [
+    details.join(' · '),
+    ...(restaurant ? [isolateText(restaurant.addressText)] : []),
   ];
 
   return (
     <Card>
-      <ListRow isDense icon="walk" title={t('common:mode.pickup')} subtitle={details.join(' · ')} />
+      <ListRow
+        isDense
+        icon="walk"
+        title={t('common:mode.pickup')}
+        subtitle={subtitleLines.join('\n')}
+      />
       <FulfillmentFooter
         estimate={
           restaurant && t('pickup.eta', { duration: format.minutes(restaurant.avgPrepMin) })

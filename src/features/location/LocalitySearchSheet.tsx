@@ -15,7 +15,7 @@ import { useServices } from '../../services/ServicesContext';
 import { formatLocality } from './localityText';
 
 // The results must fit between the search field and the keyboard.
-const MAX_RESULT_COUNT = 5;
+const MAX_RESULT_COUNT = 4;
 
 type LocalitySearchProps = { onSelect: (locality: Locality) => void };
 
@@ -39,7 +39,6 @@ function LocalitySearch({ onSelect }: LocalitySearchProps) {
               icon={locality.neighbourhood ? 'map-marker-outline' : 'city-variant-outline'}
               tone="neutral"
               title={formatLocality(locality, language)}
-              isDense
               hasChevron={false}
               onPress={() => onSelect(locality)}
             />

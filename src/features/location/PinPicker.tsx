@@ -8,6 +8,7 @@ import { useServices } from '../../services/ServicesContext';
 import { CurrentPositionButton } from './CurrentPositionButton';
 import { LocalitySearchSheet } from './LocalitySearchSheet';
 
+const MIN_MAP_HEIGHT = '40%';
 const STREET_SPAN_KM = 0.5;
 /** Leaves a margin around the circle. */
 const SPAN_TO_RADIUS_RATIO = 3;
@@ -42,6 +43,7 @@ export function PinPicker({ value, onChange, onBack, hint, radiusKm }: PinPicker
 
   return (
     <MapArea
+      minHeight={MIN_MAP_HEIGHT}
       topStart={<BackButton tone="surface" onPress={onBack} />}
       topEnd={
         <MapPill icon="magnify" label={t('search.open')} onPress={() => setIsSearchOpen(true)} />
