@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from houma.admin import restaurants
+from houma.admin.parameters import ZoneId
 from houma.admin.review import Decision
 from houma.admin.schemas import (
     AdminReason,
@@ -11,8 +12,10 @@ from houma.admin.schemas import (
 )
 from houma.auth.dependencies import CurrentAdmin
 from houma.pagination import CursorParameter
+from houma.restaurants.models import Restaurant
 from houma.restaurants.parameters import RestaurantId
 from houma.runtime import AppRuntime
+from houma.users.models import Verification
 
 router = APIRouter()
 
@@ -22,7 +25,16 @@ def list_restaurant_applications(
     runtime: AppRuntime, cursor: CursorParameter = None
 ) -> AdminRestaurantPage:
     with runtime.open_read_session() as session:
-        return restaurants.list_pending_restaurants(session, cursor)
+        is_pending = Restaurant.verification == Verification.PENDING
+        return restaurants.list_restaurants(session, is_pending, cursor)
+
+
+@router.get("/zones/{zoneId}/restaurants")
+def list_zone_restaurants(
+    runtime: AppRuntime, zone_id: ZoneId, cursor: CursorParameter = None
+) -> AdminRestaurantPage:
+    with runtime.open_read_session() as session:
+        return restaurants.list_restaurants(session, Restaurant.zone_id == zone_id, cursor)
 
 
 @router.get("/restaurants/{restaurantId}")

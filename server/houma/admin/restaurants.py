@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import ColumnElement, select, tuple_
 from sqlalchemy.orm import Session
 
 from houma.admin.audit import record_action
@@ -23,7 +23,7 @@ from houma.errors import ApiError, ErrorCode, NotFoundError
 from houma.pagination import PAGE_SIZE, TIME_CURSOR
 from houma.restaurants.membership import list_member_ids, lock_restaurant, queue_restaurant_update
 from houma.restaurants.models import MemberRole, Restaurant, RestaurantMember
-from houma.users.models import Role, User, Verification
+from houma.users.models import Role, User
 from houma.zones.lookup import find_suggested_zone, list_zones
 from houma.zones.service import lock_zone_or_raise
 
@@ -74,14 +74,12 @@ def build_restaurant_responses(
     return list(map(build_response, restaurants))
 
 
-def list_pending_restaurants(session: Session, cursor: str | None) -> AdminRestaurantPage:
+def list_restaurants(
+    session: Session, condition: ColumnElement[bool], cursor: str | None
+) -> AdminRestaurantPage:
+    """Return the restaurants that match `condition`, oldest application first."""
     sort_key = (Restaurant.applied_at, Restaurant.id)
-    statement = (
-        select(Restaurant)
-        .filter_by(verification=Verification.PENDING)
-        .order_by(*sort_key)
-        .limit(PAGE_SIZE + 1)
-    )
+    statement = select(Restaurant).where(condition).order_by(*sort_key).limit(PAGE_SIZE + 1)
     if cursor:
         statement = statement.where(tuple_(*sort_key) > TIME_CURSOR.decode_cursor(cursor))
     restaurants, next_cursor = TIME_CURSOR.split_page(

@@ -56,6 +56,15 @@ def test_zone_with_a_restaurant_cannot_be_deleted(call_admin):
     assert get_refusal(response) == (409, "zone_has_restaurants")
 
 
+def test_zone_lists_only_its_own_restaurants(call_admin):
+    restaurant = create_restaurant()
+    create_restaurant(zone=create_zone())
+
+    page = call_admin("GET", f"zones/{restaurant.zone_id}/restaurants").json()
+
+    assert [item["id"] for item in page["items"]] == [str(restaurant.id)]
+
+
 def test_empty_zone_is_deleted(call_admin):
     assert call_admin("DELETE", f"zones/{create_zone().id}").status_code == 204
     assert call_admin("GET", "zones").json()["items"] == []

@@ -39,7 +39,7 @@ export const errors: Catalog<'errors'> = {
   courier_offline: 'فعّل وضع الاتصال للمتابعة.',
   offer_closed: 'هذه التوصيلة لم تعد متاحة.',
   address_limit_reached: 'لديك عناوين كثيرة. احذف واحدًا لإضافة آخر.',
-  zone_has_restaurants: 'ما زالت هذه المنطقة تضم مطاعم.',
+  zone_has_restaurants: 'ما زالت هذه المنطقة تضم مطاعم. انقلها أولًا إلى منطقة أخرى.',
   restaurant_not_ready: 'أكمل إعداد المطعم قبل فتحه.',
   restaurant_already_verified: 'هذا المطعم موثّق بالفعل.',
   schedules_overlap: 'هناك فترتان متداخلتان في أوقات العمل. عدّل تواريخهما.',

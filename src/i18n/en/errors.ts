@@ -40,7 +40,7 @@ export const errors: Catalog<'errors'> = {
   courier_offline: 'Go online to continue.',
   offer_closed: 'This job is no longer available.',
   address_limit_reached: 'You have too many addresses. Delete one to add another.',
-  zone_has_restaurants: 'This zone still has restaurants.',
+  zone_has_restaurants: 'This zone still has restaurants. Move them to another zone first.',
   restaurant_not_ready: 'Finish setting up the restaurant before you open it.',
   restaurant_already_verified: 'This restaurant is already verified.',
   schedules_overlap: 'Two dated schedules overlap. Change their dates.',

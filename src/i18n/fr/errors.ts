@@ -38,7 +38,8 @@ export const errors = {
   courier_offline: 'Passez en ligne pour continuer.',
   offer_closed: 'Cette course n’est plus disponible.',
   address_limit_reached: 'Vous avez trop d’adresses. Supprimez-en une pour en ajouter.',
-  zone_has_restaurants: 'Cette zone contient encore des restaurants.',
+  zone_has_restaurants:
+    'Cette zone contient encore des restaurants. Déplacez-les d’abord vers une autre zone.',
   restaurant_not_ready: 'Terminez la configuration du restaurant avant de l’ouvrir.',
   restaurant_already_verified: 'Ce restaurant est déjà vérifié.',
   schedules_overlap: 'Deux périodes d’horaires se chevauchent. Modifiez leurs dates.',
