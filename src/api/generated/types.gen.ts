@@ -6317,6 +6317,45 @@ export type ListRestaurantApplicationsResponses = {
 
 export type ListRestaurantApplicationsResponse = ListRestaurantApplicationsResponses[keyof ListRestaurantApplicationsResponses];
 
+export type ListZoneRestaurantsData = {
+    body?: never;
+    path: {
+        /**
+         * Zoneid
+         */
+        zoneId: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/admin/zones/{zoneId}/restaurants';
+};
+
+export type ListZoneRestaurantsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListZoneRestaurantsError = ListZoneRestaurantsErrors[keyof ListZoneRestaurantsErrors];
+
+export type ListZoneRestaurantsResponses = {
+    /**
+     * Successful Response
+     */
+    200: AdminRestaurantPage;
+};
+
+export type ListZoneRestaurantsResponse = ListZoneRestaurantsResponses[keyof ListZoneRestaurantsResponses];
+
 export type GetAdminRestaurantData = {
     body?: never;
     path: {

@@ -2195,6 +2195,11 @@ export const zListRestaurantApplicationsResponse = zAdminRestaurantPage;
 /**
  * Successful Response
  */
+export const zListZoneRestaurantsResponse = zAdminRestaurantPage;
+
+/**
+ * Successful Response
+ */
 export const zGetAdminRestaurantResponse = zAdminRestaurantRead;
 
 /**
