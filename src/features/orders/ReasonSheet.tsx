@@ -25,6 +25,8 @@ type ReasonSheetProps = SheetProps & {
   message?: string;
   /** With a single code, the sheet shows only the text field. `other` requires a text. */
   reasonCodes: readonly ReasonCode[];
+  /** Says who reads the text. Defaults to the customer. */
+  hint?: string;
   confirmLabel: string;
   /** Does not close the sheet, so that a failed request can show `error`. */
   onConfirm: (reason: OrderReason) => void;
@@ -56,6 +58,7 @@ function useReasonForm(reasonCodes: readonly ReasonCode[]) {
 
 function ReasonForm({
   reasonCodes,
+  hint,
   renderDetails,
   onClose,
   onConfirm,
@@ -95,7 +98,7 @@ function ReasonForm({
           control={control}
           name="reason"
           label={t(field.value === 'other' ? 'reasonSheet.reason' : 'reasonSheet.details')}
-          hint={t('reasonSheet.hint')}
+          hint={hint ?? t('reasonSheet.hint')}
           maxLength={MAX_REASON_LENGTH}
         />
       </ConfirmSheet>
