@@ -20,7 +20,7 @@ function ReorderCard({ order }: { order: OrderRead }) {
           <RestaurantThumbnail order={order} />
           <Column isFlexible>
             <Text variant="caption" weight="semiBold" color="primaryText">
-              {t('title')}
+              {t('action')}
             </Text>
             <Text variant="label" numberOfLines={1}>
               {order.restaurant.name}
