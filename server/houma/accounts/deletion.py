@@ -10,9 +10,10 @@ from houma.auth.tokens import Principal
 from houma.cash.ledger import has_open_balance
 from houma.errors import ApiError, ErrorCode
 from houma.orders.models import Order
+from houma.restaurants.applications import abandon_restaurant
 from houma.restaurants.membership import lock_restaurant, queue_restaurant_update
-from houma.restaurants.models import MemberRole, Restaurant, RestaurantInvitation, RestaurantMember
-from houma.users.models import Role, User, Verification
+from houma.restaurants.models import MemberRole, Restaurant, RestaurantMember
+from houma.users.models import Role, User
 from houma.users.service import lock_user_or_raise
 
 
@@ -47,12 +48,7 @@ def unlist_restaurant(session: Session, restaurant: Restaurant) -> None:
             ErrorCode.DELETION_RESTAURANT_CASH_BALANCE,
             f"restaurant {restaurant.id} has a cash balance and no other owner",
         )
-    restaurant.is_open = False
-    restaurant.is_suspended = True
-    restaurant.suspension_reason = restaurant.rejection_reason = None
-    if restaurant.verification is Verification.PENDING:
-        restaurant.verification = Verification.REJECTED
-    session.execute(delete(RestaurantInvitation).filter_by(restaurant_id=restaurant.id))
+    abandon_restaurant(session, restaurant)
 
 
 def leave_restaurant(session: Session, user: User) -> None:

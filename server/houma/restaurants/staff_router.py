@@ -3,7 +3,11 @@
 from fastapi import APIRouter
 
 from houma.auth.dependencies import CurrentUser
-from houma.restaurants.applications import create_application, update_application
+from houma.restaurants.applications import (
+    create_application,
+    update_application,
+    withdraw_application,
+)
 from houma.restaurants.invitations import list_received_invitations
 from houma.restaurants.management import apply_settings, build_managed_restaurant, set_pause
 from houma.restaurants.membership import lock_own_restaurant
@@ -54,6 +58,14 @@ def resubmit_restaurant_application(
     with runtime.begin_transaction() as session:
         restaurant = update_application(session, restaurant_id, user.id, body)
         return build_managed_restaurant(session, restaurant, user.id)
+
+
+@router.delete("/restaurants/{restaurantId}/application", status_code=204)
+def withdraw_restaurant_application(
+    runtime: AppRuntime, user: CurrentUser, restaurant_id: RestaurantId
+) -> None:
+    with runtime.begin_transaction() as session:
+        withdraw_application(session, restaurant_id, user.id)
 
 
 @router.patch("/restaurants/{restaurantId}/settings")

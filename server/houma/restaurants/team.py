@@ -82,6 +82,12 @@ def change_member_role(
     queue_restaurant_update(session, restaurant_id)
 
 
+def delete_member(session: Session, member: RestaurantMember) -> None:
+    revoke_role(session, member.user, Role.RESTAURANT)
+    session.delete(member)
+    queue_access_check(session, member.user_id)
+
+
 def remove_member(session: Session, restaurant_id: UUID, user_id: UUID) -> None:
     member = lock_member_or_raise(session, restaurant_id, user_id)
     check_other_owner_exists(session, member)
@@ -92,7 +98,5 @@ def remove_member(session: Session, restaurant_id: UUID, user_id: UUID) -> None:
     )
     if session.scalar(select(is_delivering)):
         raise ApiError(ErrorCode.MEMBER_ON_DELIVERY, f"user {user_id} has an active delivery")
-    session.delete(member)
-    revoke_role(session, member.user, Role.RESTAURANT)
-    queue_access_check(session, user_id)
+    delete_member(session, member)
     queue_restaurant_update(session, restaurant_id)

@@ -1,3 +1,5 @@
+import pytest
+
 from houma.users.models import Verification
 from tests.factories import ORIGIN, create_member, create_restaurant, create_zone, get_point_north
 from tests.restaurants.requests import get_my_restaurant, send_as_owner
@@ -42,6 +44,53 @@ def test_rejected_application_returns_to_the_queue(client):
 
     assert (body["verification"], body["rejectionReason"]) == ("pending", None)
     assert body["lat"] == APPLICATION["lat"]
+
+
+def withdraw_application(client, restaurant, user):
+    return client.delete(f"/restaurants/{restaurant.id}/application", headers=user.headers)
+
+
+@pytest.mark.parametrize("verification", [Verification.PENDING, Verification.REJECTED])
+def test_applicant_can_apply_again_after_withdrawing(client, verification):
+    restaurant = create_restaurant(verification=verification)
+
+    withdraw_application(client, restaurant, restaurant.owner)
+
+    assert submit_application(client, restaurant.owner).status_code == 201
+
+
+def test_withdrawal_releases_the_staff(client):
+    restaurant = create_restaurant(verification=Verification.PENDING)
+    member = create_member(restaurant)
+
+    withdraw_application(client, restaurant, restaurant.owner)
+
+    assert get_my_restaurant(client, member)["restaurant"] is None
+    assert "restaurant" not in client.get("/users/me", headers=member.headers).json()["roles"]
+
+
+def test_withdrawn_application_leaves_the_queue(client, admin):
+    restaurant = create_restaurant(verification=Verification.PENDING)
+
+    withdraw_application(client, restaurant, restaurant.owner)
+
+    assert (
+        client.get("/admin/applications/restaurants", headers=admin.headers).json()["items"] == []
+    )
+
+
+def test_staff_cannot_withdraw_the_application(client):
+    restaurant = create_restaurant(verification=Verification.PENDING)
+
+    assert withdraw_application(client, restaurant, create_member(restaurant)).status_code == 403
+
+
+def test_verified_restaurant_cannot_be_withdrawn(client):
+    restaurant = create_restaurant()
+
+    response = withdraw_application(client, restaurant, restaurant.owner)
+
+    assert response.json()["code"] == "restaurant_already_verified"
 
 
 def test_owner_cannot_move_a_verified_restaurant(client):
