@@ -138,7 +138,7 @@ test('loads Home in at most 2 API calls and 250 kB, images included', async ({
   }
 });
 
-test('keeps the category chips in step with the menu in Arabic', async ({
+test('synchronises the category chips with the menu scroll in Arabic', async ({
   restaurant,
   openPhone,
 }) => {

@@ -13,7 +13,7 @@ import {
 import { BasketLineRow } from './BasketLineRow';
 import { removeLine, replaceLine } from './basketStore';
 import { ItemSheet } from './ItemSheet';
-import { useSheetTarget } from './useSheetTarget';
+import { useSheetTarget } from '../../lib/useSheetTarget';
 
 type EditTarget = { line: BasketLine; lineIndex: number; item: OrderableItem };
 

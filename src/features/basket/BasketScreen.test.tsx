@@ -29,7 +29,7 @@ function renderBasket({ restaurant: overrides, serverChanges, item = tajine, ...
   });
 }
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -40,7 +40,7 @@ function getContinueButton() {
 test('sends a guest to sign-in with Checkout as the destination', async () => {
   const { getLastNavigation } = await renderBasket();
 
-  await press(/^Continue/);
+  await pressControl(/^Continue/);
 
   expect(getLastNavigation()).toEqual({
     name: 'SignIn',
@@ -51,7 +51,7 @@ test('sends a guest to sign-in with Checkout as the destination', async () => {
 test('sends a signed-in customer to Checkout', async () => {
   const { getLastNavigation } = await renderBasket({ user: createUser() });
 
-  await press(/^Continue/);
+  await pressControl(/^Continue/);
 
   expect(getLastNavigation().name).toBe('Checkout');
 });
@@ -61,7 +61,7 @@ test('blocks a delivery below the minimum, but not a pickup', async () => {
   expect(screen.getByText(/Add 16.00\sMAD to get delivery, or switch to pickup/)).toBeVisible();
   expect(getContinueButton()).toBeDisabled();
 
-  await press('Pickup', 'tab');
+  await pressControl('Pickup', 'tab');
 
   expect(getContinueButton()).toBeEnabled();
 });
@@ -69,7 +69,7 @@ test('blocks a delivery below the minimum, but not a pickup', async () => {
 test('blocks pickup at a restaurant without it', async () => {
   await renderBasket({ restaurant: { pickupEnabled: false } });
 
-  await press('Pickup', 'tab');
+  await pressControl('Pickup', 'tab');
 
   expect(screen.getByText(/does not offer pickup/)).toBeVisible();
   expect(getContinueButton()).toBeDisabled();
@@ -108,9 +108,9 @@ test('edits the options of a line', async () => {
   await renderBasket({ serverChanges: { deliveryFeeMad: 12 } });
   await screen.findByRole('button', { name: /^Continue, 57.00/ });
 
-  await press(/^Tajine de kefta/);
-  await press(/Frites/, 'checkbox');
-  await press(/^Update, 53.00/);
+  await pressControl(/^Tajine de kefta/);
+  await pressControl(/Frites/, 'checkbox');
+  await pressControl(/^Update, 53.00/);
 
   expect(getBasket().lines).toMatchObject([{ qty: 1, options: [{ name: 'Frites' }] }]);
 });
@@ -118,19 +118,19 @@ test('edits the options of a line', async () => {
 test('edits the note of a line offline', async () => {
   await renderBasket({ phone: { isOnline: false } });
 
-  await press(/^Tajine de kefta/);
+  await pressControl(/^Tajine de kefta/);
   await fireEvent.changeText(screen.getByLabelText('Note for the restaurant'), ' Sans sel ');
-  await press(/^Update/);
+  await pressControl(/^Update/);
 
   expect(getBasket().lines).toMatchObject([{ note: 'Sans sel', unitPriceMad: 45 }]);
 });
 
 test('clears the basket only after confirmation', async () => {
   await renderBasket();
-  await press('Clear');
+  await pressControl('Clear');
   expect(getBasket()).not.toBeNull();
 
-  await press('Clear basket');
+  await pressControl('Clear basket');
 
   expect(await screen.findByText('Your basket is empty')).toBeVisible();
 });

@@ -9,7 +9,7 @@ type PricedBasket = {
   lines: PricedLine[];
 };
 
-export type BasketPrices = {
+type BasketPrices = {
   subtotalMad: number;
   deliveryFeeMad: number;
   totalMad: number;

@@ -31,7 +31,7 @@ function renderHome({ reply = createPage([nearby, pickupOnly]), phone } = {}) {
   return renderScreen(HomeScreen, { phone, api: { [LIST_ROUTE]: reply } });
 }
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -44,7 +44,7 @@ describe('location', () => {
     await renderHome({ phone: DENIED_PHONE });
     expect(await screen.findByText(/Location is turned off/)).toBeVisible();
 
-    await press(/Maârif, Casablanca/);
+    await pressControl(/Maârif, Casablanca/);
 
     expect(await screen.findByText(nearby.name)).toBeVisible();
   });
@@ -65,7 +65,7 @@ describe('location', () => {
 
   test('uses the position once a blocked permission is granted in Settings', async () => {
     const { services } = await renderHome({ phone: { whenInUsePermission: 'blocked' } });
-    await press('Turn on location');
+    await pressControl('Turn on location');
     expect(services.phone.getState().openedUrls).toHaveLength(1);
 
     services.phone.setState({ whenInUsePermission: 'granted' });
@@ -76,7 +76,7 @@ describe('location', () => {
 
   test('keeps a chosen locality when the position becomes available', async () => {
     const { services } = await renderHome({ phone: DENIED_PHONE });
-    await press(/Maârif, Casablanca/);
+    await pressControl(/Maârif, Casablanca/);
 
     services.phone.setState({ whenInUsePermission: 'granted', position: { lat: 34, lng: -6.8 } });
     await setAppState('active');
@@ -113,7 +113,7 @@ describe('list', () => {
     const { api } = await renderHome();
     await screen.findByText(/Delivery 10/);
 
-    await press('Pickup', 'tab');
+    await pressControl('Pickup', 'tab');
 
     expect(await screen.findByText(nearby.name)).toBeVisible();
     expect(getLastQuery(api).mode).toBe('pickup');
@@ -145,7 +145,7 @@ describe('list', () => {
     await screen.findByText('Could not load');
     api.stub({ [LIST_ROUTE]: createPage([nearby]) });
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText(nearby.name)).toBeVisible();
   });
@@ -153,7 +153,7 @@ describe('list', () => {
   test('leads from an empty list to the locality picker', async () => {
     const { getLastNavigation } = await renderHome({ reply: createPage([]) });
 
-    await press('Change neighbourhood');
+    await pressControl('Change neighbourhood');
 
     expect(getLastNavigation().name).toBe('LocalityPicker');
   });
@@ -170,7 +170,7 @@ describe('filters', () => {
 
     await fireEvent.changeText(searchField, 'har');
     await fireEvent.changeText(searchField, ' harira ');
-    await press(/Harira/);
+    await pressControl(/Harira/);
 
     const queries = api.getRequests(LIST_ROUTE).map(request => request.query.query);
     expect(queries).toEqual([undefined, 'harira']);
@@ -184,7 +184,7 @@ describe('filters', () => {
     setFavourite(nearby.id, true);
     const { api } = await renderHome();
 
-    await press('Favourites only', 'checkbox');
+    await pressControl('Favourites only', 'checkbox');
 
     await waitFor(() => expect(getLastQuery(api).restaurantIds).toBe(nearby.id));
   });
@@ -193,7 +193,7 @@ describe('filters', () => {
     const { api } = await renderHome();
     await screen.findByText(nearby.name);
 
-    await press('Favourites only', 'checkbox');
+    await pressControl('Favourites only', 'checkbox');
 
     expect(await screen.findByText('No favourites yet')).toBeVisible();
     expect(api.getRequests(LIST_ROUTE)).toHaveLength(1);

@@ -37,7 +37,7 @@ export function NoRestaurants({ filters, onClearFilters }: NoRestaurantsProps) {
   const navigation = useAppNavigation();
   const reason = getEmptyReason(filters);
 
-  function widenList() {
+  function relaxFilters() {
     if (reason === 'area') {
       navigation.navigate('LocalityPicker');
     } else if (reason === 'pickup') {
@@ -52,7 +52,7 @@ export function NoRestaurants({ filters, onClearFilters }: NoRestaurantsProps) {
       {...ILLUSTRATIONS[reason]}
       title={t(`empty.${reason}.title`)}
       message={t(`empty.${reason}.message`)}
-      action={{ label: t(`empty.${reason}.action`), onPress: widenList }}
+      action={{ label: t(`empty.${reason}.action`), onPress: relaxFilters }}
     />
   );
 }

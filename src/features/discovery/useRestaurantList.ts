@@ -20,7 +20,7 @@ export type RestaurantFilters = {
   restaurantIds: string[] | null;
 };
 
-export type RestaurantListQuery = UseInfiniteQueryResult<InfiniteData<RestaurantPage>>;
+type RestaurantListQuery = UseInfiniteQueryResult<InfiniteData<RestaurantPage>>;
 
 /**
  * Only the first page of the unfiltered list is stored on the device, so that a launch refetches

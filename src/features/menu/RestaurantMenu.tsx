@@ -4,7 +4,7 @@ import type { MenuItemRead, OrderMode, RestaurantDetails } from '../../api/gener
 import { addLine, getBasket } from '../basket/basketStore';
 import { ItemSheet } from '../basket/ItemSheet';
 import { ReplaceBasketSheet } from '../basket/ReplaceBasketSheet';
-import { useSheetTarget } from '../basket/useSheetTarget';
+import { useSheetTarget } from '../../lib/useSheetTarget';
 import { useBrowsingMode } from '../restaurant/browsingModeStore';
 import { BasketBar } from './BasketBar';
 import { MenuList } from './MenuList';

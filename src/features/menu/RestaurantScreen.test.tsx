@@ -36,18 +36,18 @@ function renderRestaurant(overrides = {}, api = {}) {
   });
 }
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 test('adds an item with its quantity, options and note', async () => {
   await renderRestaurant();
 
-  await press(/Tajine de kefta/);
-  await press(/Frites/, 'checkbox');
-  await press('Increase: Quantity');
+  await pressControl(/Tajine de kefta/);
+  await pressControl(/Frites/, 'checkbox');
+  await pressControl('Increase: Quantity');
   await fireEvent.changeText(screen.getByLabelText('Note for the restaurant'), 'Sans sel');
-  await press(/^Add, 106.00/);
+  await pressControl(/^Add, 106.00/);
 
   expect(await screen.findByRole('button', { name: /^2 View basket 106.00/ })).toBeVisible();
   expect(getBasket().lines).toMatchObject([{ note: 'Sans sel', options: [{ name: 'Frites' }] }]);
@@ -78,15 +78,15 @@ test('explains the quantity limit and keeps the sheet open', async () => {
   replaceBasket(createBasket({ restaurant, lines: [{ ...tajineLine, qty: 20 }] }));
   await renderRestaurant();
 
-  await press(/Tajine de kefta/);
-  await press(/^Add, 45.00/);
+  await pressControl(/Tajine de kefta/);
+  await pressControl(/^Add, 45.00/);
 
   expect(screen.getByText(/at most 20 of this dish/)).toBeVisible();
 });
 
 test('asks before discarding a typed note', async () => {
   await renderRestaurant();
-  await press(/Harira/);
+  await pressControl(/Harira/);
   await fireEvent.changeText(screen.getByLabelText('Note for the restaurant'), 'Bien chaude');
 
   await fireEvent(screen.getByLabelText('Harira'), 'accessibilityEscape');
@@ -99,8 +99,8 @@ test('keeps the basket of another restaurant when the prompt is declined', async
   const basket = getBasket();
   await renderRestaurant();
 
-  await press(/Harira/);
-  await press('Keep my basket');
+  await pressControl(/Harira/);
+  await pressControl('Keep my basket');
 
   expect(getBasket()).toEqual(basket);
 });
@@ -109,9 +109,9 @@ test('replaces the basket of another restaurant after confirmation', async () =>
   replaceBasket(createBasket());
   await renderRestaurant();
 
-  await press(/Harira/);
-  await press('Replace basket');
-  await press(/^Add, 12.00/);
+  await pressControl(/Harira/);
+  await pressControl('Replace basket');
+  await pressControl(/^Add, 12.00/);
 
   expect(getBasket()).toMatchObject({
     restaurant: { id: restaurant.id },
@@ -123,8 +123,8 @@ test('starts a pickup basket outside the delivery area', async () => {
   await renderRestaurant({ deliveryAvailable: false, deliveryEta: null });
   expect(await screen.findByText('Outside delivery area, pickup only')).toBeVisible();
 
-  await press(/Harira/);
-  await press(/^Add, 12.00/);
+  await pressControl(/Harira/);
+  await pressControl(/^Add, 12.00/);
 
   expect(getBasket().mode).toBe('pickup');
 });
@@ -143,7 +143,7 @@ test('lists the weekly hours and the dated schedules', async () => {
     datedSchedules: [{ name: 'Aïd', startDate: '2027-03-09', endDate: '2027-03-11', hours: [] }],
   });
 
-  await press('Hours');
+  await pressControl('Hours');
 
   expect(await screen.findByText('18:00 – 02:00')).toBeVisible();
   expect(screen.getByText('From 9 March 2027 to 11 March 2027')).toBeVisible();
@@ -157,7 +157,7 @@ test('loads the menu on Retry after an error', async () => {
   await screen.findByText('Could not load');
   api.stub({ 'GET /restaurants/:id/menu': createMenu([harira]) });
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('Harira')).toBeVisible();
 });
