@@ -6808,6 +6808,50 @@ export type ListAdminRestaurantStatementsResponses = {
 
 export type ListAdminRestaurantStatementsResponse = ListAdminRestaurantStatementsResponses[keyof ListAdminRestaurantStatementsResponses];
 
+export type GetAdminStatementData = {
+    body?: never;
+    path: {
+        /**
+         * Userid
+         */
+        userId: string;
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        period?: PeriodUnit;
+        /**
+         * Date
+         */
+        date?: string | null;
+    };
+    url: '/admin/couriers/{userId}/statements/{restaurantId}';
+};
+
+export type GetAdminStatementErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetAdminStatementError = GetAdminStatementErrors[keyof GetAdminStatementErrors];
+
+export type GetAdminStatementResponses = {
+    /**
+     * Successful Response
+     */
+    200: StatementRead;
+};
+
+export type GetAdminStatementResponse = GetAdminStatementResponses[keyof GetAdminStatementResponses];
+
 export type ListAdminPaymentsData = {
     body?: never;
     path: {

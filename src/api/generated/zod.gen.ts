@@ -2265,6 +2265,11 @@ export const zListAdminRestaurantStatementsResponse = zStatementPage;
 /**
  * Successful Response
  */
+export const zGetAdminStatementResponse = zStatementRead;
+
+/**
+ * Successful Response
+ */
 export const zListAdminPaymentsResponse = zPaymentPage;
 
 /**
