@@ -1,7 +1,14 @@
 import pytest
 
 from houma.users.models import Verification
-from tests.factories import ORIGIN, create_member, create_restaurant, create_zone, get_point_north
+from tests.factories import (
+    ORIGIN,
+    create_admin,
+    create_member,
+    create_restaurant,
+    create_zone,
+    get_point_north,
+)
 from tests.restaurants.requests import get_my_restaurant, send_as_owner
 
 APPLICATION = {
@@ -69,14 +76,13 @@ def test_withdrawal_releases_the_staff(client):
     assert "restaurant" not in client.get("/users/me", headers=member.headers).json()["roles"]
 
 
-def test_withdrawn_application_leaves_the_queue(client, admin):
+def test_withdrawn_application_leaves_the_queue(client):
     restaurant = create_restaurant(verification=Verification.PENDING)
 
     withdraw_application(client, restaurant, restaurant.owner)
 
-    assert (
-        client.get("/admin/applications/restaurants", headers=admin.headers).json()["items"] == []
-    )
+    response = client.get("/admin/applications/restaurants", headers=create_admin().headers)
+    assert response.json()["items"] == []
 
 
 def test_staff_cannot_withdraw_the_application(client):
