@@ -8,3 +8,5 @@ export * from './fixtures';
 export * from './orders';
 export * from './phone';
 export * from './board';
+export * from './deliveries';
+export * from './restaurantSetup';

@@ -38,13 +38,18 @@ export function formatDate(instant: Instant, utcOffsetMinutes: number, language:
     .format('D MMMM YYYY');
 }
 
-/** "janvier 2027". */
-export function formatMonth(
-  instant: Instant,
-  utcOffsetMinutes: number,
-  language: Language,
-): string {
-  return toLocalTime(instant, utcOffsetMinutes).locale(DAYJS_LOCALES[language]).format('MMMM YYYY');
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "2027-01-10". */
+export function formatIsoDate(instant: Instant, utcOffsetMinutes: number): string {
+  return toLocalTime(instant, utcOffsetMinutes).format('YYYY-MM-DD');
+}
+
+/** "Janvier 2027" for a date without a time. */
+export function formatMonth(date: string, language: Language): string {
+  return capitalizeText(toLocalTime(date, 0).locale(DAYJS_LOCALES[language]).format('MMMM YYYY'));
 }
 
 /** Calendar days from today: -1 is yesterday and 1 is tomorrow. */
@@ -97,7 +102,16 @@ export function formatWeekday(weekdayIndex: number, language: Language): string 
     .day(weekdayIndex + 1)
     .locale(DAYJS_LOCALES[language])
     .format('dddd');
-  return name.charAt(0).toUpperCase() + name.slice(1);
+  return capitalizeText(name);
+}
+
+/** "lu" for `weekdayIndex` 0. */
+export function formatShortWeekday(weekdayIndex: number, language: Language): string {
+  return dayjs
+    .utc(0)
+    .day(weekdayIndex + 1)
+    .locale(DAYJS_LOCALES[language])
+    .format('dd');
 }
 
 /** Rounds up, so that 0 appears only once `deadline` has passed. */

@@ -25,8 +25,7 @@ function createFormatters(language: Language) {
     minuteRange: (from: number, to: number) => formatMinuteRange(from, to, language),
     date: (instant: Instant, utcOffsetMinutes: number) =>
       formatDate(instant, utcOffsetMinutes, language),
-    month: (instant: Instant, utcOffsetMinutes: number) =>
-      formatMonth(instant, utcOffsetMinutes, language),
+    month: (date: string) => formatMonth(date, language),
     day: (instant: Instant, clock: Clock) => formatDay(instant, clock, language),
     dayAndTime: (instant: Instant, clock: Clock) => formatDayAndTime(instant, clock, language),
     timeAgo: (instant: Instant, nowMs: number) => formatTimeAgo(instant, nowMs, language),

@@ -12,6 +12,7 @@ import {
   useScreenPadding,
 } from '../../components';
 import { spacing } from '../../theme';
+import { BusinessLinks } from './BusinessLinks';
 import { OrderCard } from './card/OrderCard';
 import type { Segment } from './segments';
 import type { OpenOrderSheet } from './sheets/OrderSheets';
@@ -34,6 +35,8 @@ type BoardListProps = {
 export function BoardList({ restaurant, segment, orders, notices, onOpenSheet }: BoardListProps) {
   const { t } = useTranslation('board');
   const padding = useScreenPadding();
+  // Orders leave the last segment for the history and the statements.
+  const links = segment === 'ready' && <BusinessLinks />;
 
   if (orders.length === 0) {
     const isClosed = segment === 'new' && restaurant.openState.status !== 'open';
@@ -41,11 +44,14 @@ export function BoardList({ restaurant, segment, orders, notices, onOpenSheet }:
     return (
       <ScreenContent>
         {notices}
-        <EmptyState
-          {...EMPTY_STATES[state]}
-          title={t(`empty.${state}.title`)}
-          message={t(`empty.${state}.message`)}
-        />
+        {restaurant.missingSteps.length === 0 && (
+          <EmptyState
+            {...EMPTY_STATES[state]}
+            title={t(`empty.${state}.title`)}
+            message={t(`empty.${state}.message`)}
+          />
+        )}
+        {links}
       </ScreenContent>
     );
   }
@@ -74,6 +80,7 @@ export function BoardList({ restaurant, segment, orders, notices, onOpenSheet }:
           {notices}
         </Column>
       }
+      ListFooterComponent={<View style={styles.row}>{links}</View>}
       contentContainerStyle={{ ...padding, paddingTop: spacing.xs }}
       maintainVisibleContentPosition={{ disabled: true }}
     />

@@ -62,7 +62,7 @@ function Board({ restaurant }: { restaurant: ManagedRestaurant }) {
 
   const options = SEGMENTS.map(value => ({
     value,
-    label: [t(`segments.${value}`), groups[value].length].filter(Boolean).join('\u00A0·\u00A0'),
+    label: [t(`segments.${value}`), groups[value].length].filter(Boolean).join(' ·\u00A0'),
   }));
 
   return (
@@ -73,28 +73,26 @@ function Board({ restaurant }: { restaurant: ManagedRestaurant }) {
         end={<OpenToggle restaurant={restaurant} />}
       >
         <SegmentedControl options={options} value={segment} onChange={setSegment} />
+        <ConnectionBanner hasRefetchFailed={query.isRefetchError} />
       </ScreenHeader>
       {activeOrders === undefined ? (
         <BoardPlaceholder query={query} />
       ) : (
-        <>
-          <ConnectionBanner hasRefetchFailed={query.isError} />
-          <BoardList
-            key={segment}
-            restaurant={restaurant}
-            segment={segment}
-            orders={orders}
-            notices={
-              <BoardNotices
-                restaurant={restaurant}
-                groups={groups}
-                segment={segment}
-                onSegmentChange={setSegment}
-              />
-            }
-            onOpenSheet={openSheet}
-          />
-        </>
+        <BoardList
+          key={segment}
+          restaurant={restaurant}
+          segment={segment}
+          orders={orders}
+          notices={
+            <BoardNotices
+              restaurant={restaurant}
+              groups={groups}
+              segment={segment}
+              onSegmentChange={setSegment}
+            />
+          }
+          onOpenSheet={openSheet}
+        />
       )}
       {sheet && (
         <OrderSheets

@@ -9,7 +9,6 @@ import {
   BrandGradient,
   Button,
   Card,
-  EmptyState,
   ListRow,
   Screen,
   ScreenHeader,
@@ -117,17 +116,18 @@ export function EarningsScreen() {
             ) : (
               <SummaryPlaceholder query={earnings} isErrorShown={jobs.isError} />
             )}
-            {Boolean(jobs.data?.pages[0]?.items.length) && (
-              <SectionHeader title={t('earnings.jobs')} />
-            )}
+            <SectionHeader title={t('earnings.jobs')} />
           </>
         }
         empty={
-          <EmptyState
-            icon="moped-outline"
-            title={t('earnings.empty.title')}
-            message={t('earnings.empty.message')}
-          />
+          <Card>
+            <ListRow
+              isDense
+              icon="moped-outline"
+              title={t('earnings.empty.title')}
+              subtitle={t('earnings.empty.message')}
+            />
+          </Card>
         }
         getKey={job => job.orderId}
         renderRow={job => <JobRow job={job} period={period} />}

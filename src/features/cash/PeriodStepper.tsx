@@ -30,7 +30,7 @@ export function PeriodStepper({ period, dates, firstDate, onChange }: PeriodStep
     if (period === 'week') {
       return t('period.weekOf', { date: format.date(subtractDays(lastDate, 6), 0) });
     }
-    return period === 'month' ? format.month(lastDate, 0) : format.date(lastDate, 0);
+    return period === 'month' ? format.month(lastDate) : format.date(lastDate, 0);
   }
 
   return (

@@ -30,7 +30,7 @@ function StatementRow({ statement, side, period }: StatementRowProps) {
             {t(`balance.${state}`)}
             {state !== 'settled' && ` ${format.money(Math.abs(dueMad))}`}
           </Text>
-          {`\n${t('deliveryCount', { count: deliveryCount })}`}
+          {`\n${t(`period.current.${period}`)} · ${t('deliveryCount', { count: deliveryCount })}`}
         </>
       }
       onPress={() => navigation.navigate('Statement', { side, restaurantId, courierId, period })}

@@ -71,7 +71,10 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>) {
           <>
             {statement && state ? (
               <Card>
-                <SectionHeader title={t('deliveryCount', { count: statement.deliveryCount })} />
+                <SectionHeader
+                  title={t('deliveryCount', { count: statement.deliveryCount })}
+                  detail={t(`period.current.${period}`)}
+                />
                 <CashTotalRows totals={statement} side={side} dueLabel={t(`balance.${state}`)} />
               </Card>
             ) : (

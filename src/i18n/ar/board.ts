@@ -97,7 +97,6 @@ export const board: Catalog<'board'> = {
     view: 'عرض',
   },
   decline: {
-    message: 'سيرى الزبون السبب.',
     soldOut: 'تحديد ما نفد من القائمة',
     rejected: {
       title: 'رفض الطلب رقم {{number}}',
@@ -128,6 +127,8 @@ export const board: Catalog<'board'> = {
     },
   },
   change: {
+    placed: 'انتهت مهلة الرد.',
+    driver: 'الموصّل: {{name}}.',
     message: 'الطلب رقم {{number}}. {{change}}',
     rejected: 'رُفض من هاتف آخر.',
     other: 'حُدّث من هاتف آخر: {{status}}.',

@@ -97,7 +97,7 @@ export const cash: Catalog<'cash'> = {
     recorded: 'تم تسجيل {{amount}}',
   },
   counter: {
-    record: 'قبضتُ من الموصّل',
+    record: 'تسجيل الدفع',
     paid: 'دفع الموصّل {{amount}}',
   },
   takings: {

@@ -97,7 +97,6 @@ export const board: Catalog<'board'> = {
     view: 'View',
   },
   decline: {
-    message: 'The customer will see the reason.',
     soldOut: 'Mark as sold out on the menu',
     rejected: {
       title: 'Reject order no.\u00A0{{number}}',
@@ -128,6 +127,8 @@ export const board: Catalog<'board'> = {
     },
   },
   change: {
+    placed: 'The time to answer has run out.',
+    driver: 'Driver: {{name}}.',
     message: 'Order no.\u00A0{{number}}. {{change}}',
     rejected: 'Already rejected on another phone.',
     other: 'Already updated on another phone: {{status}}.',

@@ -89,7 +89,7 @@ export const cash: Catalog<'cash'> = {
     recorded: 'Recorded: {{amount}}',
   },
   counter: {
-    record: 'Courier paid',
+    record: 'Record payment',
     paid: '{{amount}} paid at the counter',
   },
   takings: {

@@ -95,7 +95,6 @@ export const board = {
     view: 'Voir',
   },
   decline: {
-    message: 'Le client verra le motif.',
     soldOut: 'Marquer comme épuisé dans le menu',
     rejected: {
       title: 'Refuser la commande n°\u00A0{{number}}',
@@ -126,6 +125,8 @@ export const board = {
     },
   },
   change: {
+    placed: 'Le délai de réponse est dépassé.',
+    driver: 'Livreur\u00A0: {{name}}.',
     message: 'Commande n°\u00A0{{number}}. {{change}}',
     rejected: 'Déjà refusée sur un autre téléphone.',
     other: 'Déjà mise à jour sur un autre téléphone\u00A0: {{status}}.',

@@ -87,7 +87,7 @@ export const cash = {
     recorded: 'Montant noté\u00A0: {{amount}}',
   },
   counter: {
-    record: 'Reçu du livreur',
+    record: 'Encaisser',
     paid: '{{amount}} payés au comptoir',
   },
   takings: {

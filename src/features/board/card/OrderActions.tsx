@@ -32,6 +32,7 @@ export function OrderActions({ order, onOpenSheet }: OrderActionsProps) {
           <Button
             size="compact"
             variant="neutral"
+            style={styles.narrow}
             label={t('actions.reject')}
             onPress={() => onOpenSheet('reject', order)}
           />
@@ -50,6 +51,7 @@ export function OrderActions({ order, onOpenSheet }: OrderActionsProps) {
             <Button
               size="compact"
               variant="neutral"
+              style={styles.narrow}
               label={t('actions.wait_for_courier')}
               {...getCommandProps({ type: 'waitForCourier' })}
             />
@@ -93,5 +95,6 @@ export function OrderActions({ order, onOpenSheet }: OrderActionsProps) {
 }
 
 const styles = StyleSheet.create({
+  narrow: { minWidth: 88 },
   wide: { flex: 1 },
 });

@@ -47,7 +47,7 @@ function OrderContents({ order }: { order: OrderRead }) {
   );
 }
 
-export const OrderCard = memo(function OrderCard({ order, isNewest, onOpenSheet }: OrderCardProps) {
+function OrderCardBody({ order, isNewest, onOpenSheet }: OrderCardProps) {
   const { t } = useTranslation('board');
   const { summary } = useOrderSummary(order);
   const { number, status, acceptDeadlineAt, readyDueAt } = order;
@@ -87,4 +87,7 @@ export const OrderCard = memo(function OrderCard({ order, isNewest, onOpenSheet 
       </Card>
     </View>
   );
-});
+}
+
+/** Memoised, because every poll and event renders the list again. */
+export const OrderCard = memo(OrderCardBody);

@@ -14,8 +14,8 @@ export function CollectSheet({ order, onSend, ...sheetProps }: CommandSheetProps
   const changeText =
     changeDueMad && cashChangeForMad
       ? t('collect.change', {
-          change: format.money(changeDueMad),
-          amount: format.money(cashChangeForMad),
+          change: format.shortMoney(changeDueMad),
+          amount: format.shortMoney(cashChangeForMad),
         })
       : undefined;
 

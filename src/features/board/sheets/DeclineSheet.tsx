@@ -55,7 +55,6 @@ export function DeclineSheet({ order, status, onSend, ...sheetProps }: DeclineSh
     <ReasonSheet
       {...sheetProps}
       title={t(`decline.${status}.title`, { number: order.number })}
-      message={t('decline.message')}
       confirmLabel={t(`decline.${status}.confirm`)}
       reasonCodes={listReasonCodes(order)}
       renderDetails={reasonCode => reasonCode === 'item_sold_out' && soldOutChoices}
