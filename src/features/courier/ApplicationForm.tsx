@@ -50,7 +50,9 @@ export function ApplicationForm({ defaultValues, onSubmitted }: ApplicationFormP
         />
         <Card>
           <Column gap="sm">
-            <Text variant="label">{t('application.vehicle')}</Text>
+            <Text variant="bodySmall" weight="medium" color="textSecondary">
+              {t('application.vehicle')}
+            </Text>
             <Controller
               control={control}
               name="vehicleType"

@@ -7,7 +7,7 @@ import type { PaletteName } from '../../theme';
 import { type ApplicationState, getApplicationState, VEHICLE_ICONS } from './applicationState';
 
 const ILLUSTRATIONS: Record<ApplicationState, { icon: IconName; palette: PaletteName }> = {
-  pending: { icon: 'timer-sand', palette: 'saffron' },
+  pending: { icon: 'shield-search', palette: 'saffron' },
   verified: { icon: 'check-decagram-outline', palette: 'green' },
   rejected: { icon: 'file-remove-outline', palette: 'pink' },
   suspended: { icon: 'pause-circle-outline', palette: 'pink' },

@@ -6,12 +6,12 @@ import type { CourierRead } from '../../api/generated';
 import { MapArea, MapMarker, MapPill } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
 import { useFormat } from '../../lib/useFormat';
+import { useEarnings } from '../cash/cashQueries';
 import { useServices } from '../../services/ServicesContext';
 import { radius, sizes } from '../../theme';
 import { useInitialPin } from '../location/useInitialPin';
 import { useUser } from '../session/sessionStore';
 import { useDevicePosition } from './useDevicePosition';
-import { useTodayEarnings } from './useTodayEarnings';
 
 const MAP_SPAN_KM = 1.2;
 
@@ -22,7 +22,7 @@ export function AvailabilityMap({ courier }: { courier: CourierRead }) {
   const { DeliveryMap } = useServices();
   const { top } = useSafeAreaInsets();
   const firstName = useUser()?.name.split(' ')[0] ?? '';
-  const earnings = useTodayEarnings();
+  const { data: earnings } = useEarnings({ period: 'day' });
   const fallbackCenter = useInitialPin();
   // The server erases the position of an offline courier; the device's own is never sent.
   const devicePosition = useDevicePosition();

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import type { CourierRead } from '../../api/generated';
 import { useServerNow } from '../../api/serverClock';
 import {
-  Banner,
   Button,
   Column,
   ConfirmSheet,
@@ -19,20 +19,21 @@ import {
 } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
 import { useFormat } from '../../lib/useFormat';
+import { spacing } from '../../theme';
+import { useEarnings } from '../cash/cashQueries';
 import { showErrorToast } from '../session/showErrorToast';
 import { ConnectionBanner } from './ConnectionBanner';
 import { showPositionError, useSetOffline, useUpdatePosition } from './courierMutations';
-import { useIsAlwaysRefused, useOpenAppSettings } from './locationPermissions';
 import { PermissionSheet } from './PermissionSheet';
+import { StatusBanner } from './StatusBanner';
 import { useGoOnline } from './useGoOnline';
-import { useTodayEarnings } from './useTodayEarnings';
 
 const FIX_AGE_TICK_MS = 15_000;
 
 function TodayStats() {
   const { t } = useTranslation('courier');
   const format = useFormat();
-  const earnings = useTodayEarnings();
+  const { data: earnings } = useEarnings({ period: 'day' });
   if (earnings === undefined) {
     return null;
   }
@@ -51,39 +52,13 @@ function TodayStats() {
   );
 }
 
-function StatusBanner({ courier }: { courier: CourierRead }) {
-  const { t } = useTranslation('courier');
-  const isRefused = useIsAlwaysRefused();
-  const openAppSettings = useOpenAppSettings();
-  if (isRefused) {
-    return (
-      <Banner
-        tone="error"
-        icon="map-marker-off-outline"
-        message={t('permission.banner')}
-        action={{ label: t('permission.settings'), onPress: openAppSettings }}
-      />
-    );
-  }
-  if (courier.isSuspended) {
-    return <Banner tone="warning" message={t('availability.suspendedDuringDelivery')} />;
-  }
-  // `suspended` remains the reason after the administrator has restored the courier.
-  if (!courier.online && courier.offlineReason !== null) {
-    return (
-      <Banner tone="warning" message={t(`availability.offlineReasons.${courier.offlineReason}`)} />
-    );
-  }
-  return <Banner icon="shield-lock-outline" message={t('availability.privacy')} />;
-}
-
 function PositionRow({ lastFixAt }: { lastFixAt: string }) {
   const { t } = useTranslation('courier');
   const format = useFormat();
   const nowMs = useServerNow(FIX_AGE_TICK_MS);
   const updatePosition = useUpdatePosition();
   return (
-    <Row justify="space-between" isWrapping>
+    <Row justify="space-between" isWrapping style={styles.positionRow}>
       <TextButton
         icon="crosshairs-gps"
         label={t('availability.updatePosition')}
@@ -169,3 +144,8 @@ export function AvailabilityPanel({ courier }: { courier: CourierRead }) {
     </MapPanel>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target already provides the spacing.
+  positionRow: { marginVertical: -spacing.sm },
+});

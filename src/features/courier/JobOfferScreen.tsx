@@ -82,6 +82,7 @@ export function JobOfferScreen({ offer, courier, onDismiss }: JobOfferScreenProp
           isLoading={decline.isPending}
           isDisabled={accept.isPending}
           onPress={() => decline.mutate(undefined, { onSuccess: onDismiss })}
+          style={styles.decline}
         />
         <Button
           size="large"
@@ -121,5 +122,6 @@ export function JobOfferScreen({ offer, courier, onDismiss }: JobOfferScreenProp
 }
 
 const styles = StyleSheet.create({
+  decline: { minWidth: '30%' },
   accept: { flex: 1 },
 });

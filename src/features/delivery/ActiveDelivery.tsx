@@ -61,8 +61,8 @@ export function ActiveDelivery({ order }: { order: OrderRead }) {
   const dropSection = <DropSection order={order} />;
   const details = (
     <>
-      {isPickedUp ? pickupSection : dropSection}
       <AbandonButton order={order} />
+      {isPickedUp ? pickupSection : dropSection}
     </>
   );
 

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/ApiError';
 import { getErrorMessage } from '../../api/errorMessages';
 import {
+  Button,
   EmptyState,
   ErrorState,
   Screen,
   ScreenContent,
+  ScreenFooter,
   ScreenHeader,
   SkeletonList,
 } from '../../components';
@@ -42,7 +44,6 @@ export function DeliveryScreen({ route, navigation }: ScreenProps<'Delivery'>) {
             palette="blue"
             title={t('reassigned.title')}
             message={t('reassigned.message')}
-            action={exitAction}
           />
         )}
         {query.isError && !isReassigned && (
@@ -54,6 +55,11 @@ export function DeliveryScreen({ route, navigation }: ScreenProps<'Delivery'>) {
         )}
         {query.isPending && <SkeletonList />}
       </ScreenContent>
+      {isReassigned && (
+        <ScreenFooter>
+          <Button size="large" {...exitAction} />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -107,7 +107,7 @@ export function DropSection({ order }: { order: OrderRead }) {
   const changeText =
     cashChangeForMad !== null && changeDueMad
       ? t('drop.change', {
-          change: format.money(changeDueMad),
+          change: format.shortMoney(changeDueMad),
           given: format.shortMoney(cashChangeForMad),
         })
       : undefined;

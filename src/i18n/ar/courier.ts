@@ -4,7 +4,7 @@ export const courier: Catalog<'courier'> = {
   reconnecting: 'انقطع الاتصال. جارٍ إعادة الاتصال…',
   vehicles: {
     moped: 'دراجة نارية',
-    bicycle: 'دراجة هوائية',
+    bicycle: 'دراجة',
     car: 'سيارة',
   },
   application: {
@@ -59,6 +59,9 @@ export const courier: Catalog<'courier'> = {
       average: 'لكل توصيلة',
     },
     privacy: 'يُشارك موقعك أثناء التوصيلات فقط.',
+    keepAppOpen: 'أبقِ تطبيق حومة على الشاشة لتصلك التوصيلات.',
+    alertsLimited: 'قد تفوتك توصيلة عندما تكون الشاشة مقفلة.',
+    checkAlerts: 'تحقق',
     offlineReasons: {
       offers_expired: 'لم تردّ على عرضين متتاليين. فعّل الاستقبال من جديد حين تكون جاهزاً.',
       position_stale: 'مرّت أكثر من ساعتين على آخر تحديث لموقعك. فعّل الاستقبال من جديد لتحديثه.',
@@ -99,7 +102,7 @@ export const courier: Catalog<'courier'> = {
     heading: 'توصيلة جديدة · {{distance}}',
     map: 'خريطة المسار المقترح',
     fee: 'ربحك، سعر ثابت',
-    pickupAt: 'الاستلام · جاهز على {{time}}',
+    pickupAt: 'الاستلام · جاهز الساعة {{time}}',
     pickupReady: 'الاستلام · جاهز الآن',
     drop: 'التسليم',
     unknownArea: 'عنوان الزبون',

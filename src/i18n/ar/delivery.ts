@@ -25,7 +25,7 @@ export const delivery: Catalog<'delivery'> = {
   },
   pickup: {
     distance: 'على بعد {{distance}}',
-    readyAt: 'جاهز على {{time}}',
+    readyAt: 'جاهز الساعة {{time}}',
     ready: 'الطلب جاهز',
     amountDue: 'المستحق للمطعم',
   },
@@ -44,7 +44,7 @@ export const delivery: Catalog<'delivery'> = {
   sharing: {
     active: 'موقعك مُشارَك',
     offline: 'أنت غير متاح: لا يرى الزبون موقعك.',
-    permission: 'يمكنك التوصيل دون موقعك، لكن الزبون لن يتمكن من تتبّعك.',
+    permission: 'الموقع غير مفعّل: لا يستطيع الزبون تتبّعك.',
     failure: 'لم تبدأ مشاركة الموقع. تحقق من خدمة الموقع في الهاتف.',
     goOnline: 'تفعيل',
     allow: 'السماح',

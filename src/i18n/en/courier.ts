@@ -59,6 +59,9 @@ export const courier: Catalog<'courier'> = {
       average: 'Per job',
     },
     privacy: 'Location is shared during jobs only.',
+    keepAppOpen: 'Keep Houma on screen to receive jobs.',
+    alertsLimited: 'You may miss a job while the screen is locked.',
+    checkAlerts: 'Check',
     offlineReasons: {
       offers_expired: 'Two offers in a row went unanswered. Go online again when you are ready.',
       position_stale: 'Your position was more than 2 hours old. Go online again to update it.',

@@ -44,7 +44,7 @@ export const delivery: Catalog<'delivery'> = {
   sharing: {
     active: 'Sharing location',
     offline: 'You are offline: the customer cannot see your position.',
-    permission: 'Without your location you can deliver, but the customer cannot follow you.',
+    permission: 'Location is off: the customer cannot follow you.',
     failure: 'Location sharing did not start. Check the phone’s location setting.',
     goOnline: 'Go online',
     allow: 'Allow',

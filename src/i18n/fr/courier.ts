@@ -59,6 +59,9 @@ export const courier = {
       average: 'Par course',
     },
     privacy: 'Position partagée pendant les courses.',
+    keepAppOpen: 'Gardez Houma à l’écran pour recevoir les courses.',
+    alertsLimited: 'Écran verrouillé, vous pourriez manquer une course.',
+    checkAlerts: 'Vérifier',
     offlineReasons: {
       offers_expired:
         'Deux courses de suite sont restées sans réponse. Repassez en ligne quand vous le souhaitez.',

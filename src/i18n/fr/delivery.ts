@@ -42,7 +42,7 @@ export const delivery = {
   sharing: {
     active: 'Position partagée',
     offline: 'Vous êtes hors ligne\u00A0: le client ne voit pas votre position.',
-    permission: 'Sans votre position, vous pouvez livrer mais le client ne vous suit pas.',
+    permission: 'Position désactivée\u00A0: le client ne peut pas vous suivre.',
     failure: 'Le partage de position n’a pas démarré. Vérifiez la localisation du téléphone.',
     goOnline: 'Passer en ligne',
     allow: 'Autoriser',

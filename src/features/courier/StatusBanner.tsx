@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CourierRead } from '../../api/generated';
+import { Banner } from '../../components';
+import { useAppNavigation } from '../../lib/navigation';
+import { useServices } from '../../services/ServicesContext';
+import { useAlertSettings } from '../alerts/useAlertSettings';
+import { useIsAlwaysRefused, useOpenAppSettings } from './locationPermissions';
+
+/** The one message that matters most for the courier's availability. */
+export function StatusBanner({ courier }: { courier: CourierRead }) {
+  const { t } = useTranslation('courier');
+  const navigation = useAppNavigation();
+  const { notifier } = useServices();
+  const isRefused = useIsAlwaysRefused();
+  const openAppSettings = useOpenAppSettings();
+  const { data: alertSettings } = useAlertSettings();
+  const { online: isOnline, offlineReason } = courier;
+
+  if (isRefused) {
+    const action = { label: t('permission.settings'), onPress: openAppSettings };
+    return (
+      <Banner
+        tone="error"
+        icon="map-marker-off-outline"
+        message={t('permission.banner')}
+        action={action}
+      />
+    );
+  }
+  if (courier.isSuspended) {
+    return <Banner tone="warning" message={t('availability.suspendedDuringDelivery')} />;
+  }
+  // `suspended` remains the reason after the administrator has restored the courier.
+  if (!isOnline && offlineReason !== null) {
+    return <Banner tone="warning" message={t(`availability.offlineReasons.${offlineReason}`)} />;
+  }
+  if (isOnline && !notifier.supportsForegroundService) {
+    return <Banner icon="cellphone" message={t('availability.keepAppOpen')} />;
+  }
+  if (
+    isOnline &&
+    alertSettings &&
+    (alertSettings.permission !== 'granted' || alertSettings.isBatteryRestricted)
+  ) {
+    const action = {
+      label: t('availability.checkAlerts'),
+      onPress: () => navigation.navigate('Alerts'),
+    };
+    return (
+      <Banner
+        tone="warning"
+        icon="bell-off-outline"
+        message={t('availability.alertsLimited')}
+        action={action}
+      />
+    );
+  }
+  return <Banner icon="shield-lock-outline" message={t('availability.privacy')} />;
+}
