@@ -10,6 +10,7 @@ import type { Role } from '../api/generated';
 import { SheetProvider } from '../components';
 import { usePushNotifications } from '../features/alerts/usePushNotifications';
 import { JobOfferHost } from '../features/courier/JobOfferHost';
+import { useMyRestaurantEvents } from '../features/myRestaurant/myRestaurantQueries';
 import { useOrderEvents } from '../features/orders/useOrderEvents';
 import { useActiveRole, useSessionStore } from '../features/session/sessionStore';
 import { useDirection } from '../i18n';
@@ -75,6 +76,7 @@ export function RootNavigator() {
   useDeepLinks();
   usePushNotifications();
   useOrderEvents();
+  useMyRestaurantEvents();
 
   // The key discards the history at a role switch or a sign-out. Signing in keeps a guest's.
   return (

@@ -1,5 +1,8 @@
 import { PrivacyScreen } from '../features/account/PrivacyScreen';
 import { AlertsScreen } from '../features/alerts/AlertsScreen';
+import { RestaurantApplicationScreen } from '../features/applications/RestaurantApplicationScreen';
+import { RestaurantPinScreen } from '../features/applications/RestaurantPinScreen';
+import { RestaurantStatusScreen } from '../features/applications/RestaurantStatusScreen';
 import { CourierApplicationScreen } from '../features/courier/CourierApplicationScreen';
 import { DeliveryScreen } from '../features/delivery/DeliveryScreen';
 import { StatementScreen } from '../features/cash/StatementScreen';
@@ -18,6 +21,9 @@ export const sharedScreens = (
     <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Alerts" component={AlertsScreen} />
+    <Stack.Screen name="RestaurantApplication" component={RestaurantApplicationScreen} />
+    <Stack.Screen name="RestaurantPin" component={RestaurantPinScreen} />
+    <Stack.Screen name="RestaurantStatus" component={RestaurantStatusScreen} />
     <Stack.Screen name="CourierApplication" component={CourierApplicationScreen} />
     <Stack.Screen name="Delivery" component={DeliveryScreen} />
     <Stack.Screen name="Statement" component={StatementScreen} />

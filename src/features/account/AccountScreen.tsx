@@ -4,6 +4,7 @@ import { Column, Screen, ScreenContent, ScreenHeader, Text } from '../../compone
 import { useServices } from '../../services/ServicesContext';
 import { useUser } from '../session/sessionStore';
 import { SignInPrompt } from '../signIn/SignInPrompt';
+import { ReceivedInvitations } from '../team/ReceivedInvitations';
 import { PreferencesCard } from './PreferencesCard';
 import { ProfileCard } from './ProfileCard';
 import { RoleSwitch } from './RoleSwitch';
@@ -21,6 +22,7 @@ export function AccountScreen() {
         {user ? (
           <>
             <ProfileCard user={user} />
+            <ReceivedInvitations />
             <RoleSwitch roles={user.roles} />
           </>
         ) : (

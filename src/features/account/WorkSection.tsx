@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, SectionHeader } from '../../components';
+import { RestaurantApplicationRow } from '../applications/RestaurantApplicationRow';
 import { CourierApplicationRow } from '../courier/CourierApplicationRow';
 
 export function WorkSection() {
@@ -9,6 +10,7 @@ export function WorkSection() {
     <>
       <SectionHeader title={t('workWithHouma')} />
       <ListCard>
+        <RestaurantApplicationRow />
         <CourierApplicationRow />
       </ListCard>
     </>

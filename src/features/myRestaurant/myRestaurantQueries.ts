@@ -1,19 +1,32 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationOptions,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { callApi } from '../../api/callApi';
 import {
   getMyRestaurant,
   getTeam,
+  type ManagedRestaurant,
   type MyRestaurant,
+  pauseRestaurant,
+  type RestaurantPause,
+  type RestaurantSettingsUpdate,
+  resumeRestaurant,
   updateRestaurantSettings,
-  type UpdateRestaurantSettingsData,
 } from '../../api/generated';
 import { useRealtimeEvent } from '../../api/realtimeHooks';
 import { useIsSignedIn } from '../session/sessionStore';
 
+/** No event marks the end of a pause or the start of an opening interval. */
+const OPEN_STATE_POLLING_INTERVAL_MS = 60_000;
+
 export const myRestaurantKeys = {
   all: ['myRestaurant'] as const,
   membership: ['myRestaurant', 'membership'] as const,
+  menu: (restaurantId: string) => ['myRestaurant', 'menu', restaurantId] as const,
   team: (restaurantId: string) => ['myRestaurant', 'team', restaurantId] as const,
 };
 
@@ -22,6 +35,8 @@ export function useMyRestaurant() {
     queryKey: myRestaurantKeys.membership,
     queryFn: ({ signal }) => callApi(getMyRestaurant({ signal })),
     enabled: useIsSignedIn(),
+    refetchInterval: query =>
+      query.state.data?.restaurant?.isOpen ? OPEN_STATE_POLLING_INTERVAL_MS : false,
   });
 }
 
@@ -40,15 +55,49 @@ export function useMyRestaurantEvents(): void {
   useRealtimeEvent('account.updated', handleEvent);
 }
 
-export function useUpdateRestaurantSettings(restaurantId: string) {
+/** Stores the restaurant that `mutationFn` returns. */
+export function useRestaurantMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<ManagedRestaurant>,
+) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: UpdateRestaurantSettingsData['body']) =>
-      callApi(updateRestaurantSettings({ path: { restaurantId }, body })),
+    mutationFn,
     onSuccess: restaurant =>
       queryClient.setQueryData<MyRestaurant>(
         myRestaurantKeys.membership,
         cached => cached && { ...cached, restaurant },
       ),
   });
+}
+
+/** Stays pending until the restaurant, its team and its menu show the change. */
+export function useRefetchingMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<unknown>,
+  options?: Pick<UseMutationOptions, 'mutationKey' | 'scope'>,
+) {
+  const queryClient = useQueryClient();
+  const refetchAll = () => queryClient.invalidateQueries({ queryKey: myRestaurantKeys.all });
+  // A refusal often means that a colleague's change has made the screen stale.
+  return useMutation({
+    ...options,
+    mutationFn,
+    onSuccess: refetchAll,
+    onError: () => void refetchAll(),
+  });
+}
+
+export function useUpdateRestaurantSettings(restaurantId: string) {
+  return useRestaurantMutation((body: RestaurantSettingsUpdate) =>
+    callApi(updateRestaurantSettings({ path: { restaurantId }, body })),
+  );
+}
+
+export function usePauseRestaurant(restaurantId: string) {
+  return useRestaurantMutation((body: RestaurantPause) =>
+    callApi(pauseRestaurant({ path: { restaurantId }, body })),
+  );
+}
+
+export function useResumeRestaurant(restaurantId: string) {
+  return useRestaurantMutation(() => callApi(resumeRestaurant({ path: { restaurantId } })));
 }

@@ -1,1 +1,60 @@
-export const applications = {} as const;
+export const applications = {
+  title: 'Inscrire mon restaurant',
+  subtitle: 'Sans commission sur vos ventes',
+  editTitle: 'Modifier la demande',
+  name: 'Nom du restaurant',
+  address: 'Adresse',
+  addressPlaceholder: 'Numéro et rue',
+  addressRequired: 'Saisissez l’adresse du restaurant.',
+  phone: 'Téléphone du restaurant',
+  minOrder: 'Minimum',
+  preparation: 'Préparation',
+  verificationNote: 'Chaque restaurant est vérifié avant d’apparaître dans l’application.',
+  submit: 'Envoyer la demande',
+  pin: {
+    label: 'Emplacement',
+    choose: 'Placer sur la carte',
+    chooseHint: 'Là où les commandes sont retirées',
+    required: 'Placez le restaurant sur la carte.',
+    hint: 'L’entrée du restaurant',
+    confirm: 'Confirmer l’emplacement',
+  },
+  zone: {
+    terms: 'Zone {{name}} · livraison {{fee}}',
+    unknown: 'Zone attribuée à la vérification',
+  },
+  status: {
+    title: 'Mon restaurant',
+    phone: 'Numéro du restaurant',
+    prepare: 'Préparer l’ouverture',
+    openBoard: 'Voir les commandes',
+    resubmit: 'Corriger et renvoyer',
+  },
+  pending: {
+    badge: 'En attente',
+    title: 'Vérification en cours',
+    message: 'Votre restaurant apparaîtra dans le quartier dès qu’il sera vérifié.',
+  },
+  rejected: {
+    badge: 'Refusé',
+    title: 'Demande refusée',
+    message: 'Corrigez votre demande, puis renvoyez-la. Votre menu est conservé.',
+  },
+  verified: {
+    badge: 'Vérifié',
+    title: 'Restaurant vérifié',
+    message: 'Pour changer son nom ou son emplacement, contactez l’équipe Houma.',
+  },
+  suspended: {
+    badge: 'Suspendu',
+    title: 'Restaurant suspendu',
+    message: 'Les clients ne le voient plus. Contactez l’équipe Houma pour le rétablir.',
+  },
+  withdraw: {
+    action: 'Retirer la demande',
+    title: 'Retirer la demande\u00A0?',
+    message:
+      'Vous perdrez le menu, les horaires et l’équipe de ce restaurant. Vous pourrez ensuite en inscrire ou en rejoindre un autre.',
+    confirm: 'Retirer',
+  },
+} as const;

@@ -14,6 +14,7 @@ import { discovery } from './discovery';
 import { errors } from './errors';
 import { location } from './location';
 import { menuEditor } from './menuEditor';
+import { myRestaurant } from './myRestaurant';
 import { orderHistory } from './orderHistory';
 import { orders } from './orders';
 import { reorder } from './reorder';
@@ -41,6 +42,7 @@ export const fr = {
   errors,
   location,
   menuEditor,
+  myRestaurant,
   orderHistory,
   orders,
   reorder,

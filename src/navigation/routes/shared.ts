@@ -1,5 +1,6 @@
 import type { PeriodUnit } from '../../api/generated';
 import type { StatementRef } from '../../features/cash/cashQueries';
+import type { Coordinate } from '../../lib/coordinate';
 import type { Destination } from '../../lib/navigation';
 
 export type SharedTabParamList = { Account: undefined };
@@ -10,6 +11,9 @@ export type SharedParamList = {
   SignInCode: { phone: string; destination?: Destination };
   Privacy: undefined;
   Alerts: undefined;
+  RestaurantApplication: { pin: Coordinate } | undefined;
+  RestaurantPin: { pin: Coordinate | null };
+  RestaurantStatus: undefined;
   CourierApplication: undefined;
   Delivery: { orderId: string };
 };

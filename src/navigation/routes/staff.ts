@@ -1,6 +1,11 @@
 export type StaffTabParamList = { Board: undefined; Menu: undefined; Settings: undefined };
 
 export type StaffParamList = {
+  MenuItem: { itemId?: string; categoryId?: string } | undefined;
+  MenuSort: { categoryId: string } | undefined;
+  OpeningHours: undefined;
+  DatedSchedule: { startDate: string } | undefined;
+  Team: undefined;
   RestaurantHistory: { restaurantId: string };
   RestaurantStatements: { restaurantId: string };
 };
