@@ -6,10 +6,10 @@ from houma.admin.parameters import UserId
 from houma.admin.restaurants import get_restaurant_or_raise
 from houma.admin.schemas import AdjustmentCreate
 from houma.auth.dependencies import CurrentAdmin
-from houma.cash.ledger import list_statements
+from houma.cash.ledger import get_statement_or_raise, list_statements
 from houma.cash.models import PaymentKind
 from houma.cash.payments import PaymentDraft, list_payments, record_payment
-from houma.cash.schemas import PaymentKey, PaymentPage, PaymentRead, StatementPage
+from houma.cash.schemas import PaymentKey, PaymentPage, PaymentRead, StatementPage, StatementRead
 from houma.pagination import CursorParameter
 from houma.periods import RequestedPeriod
 from houma.restaurants.parameters import RestaurantId
@@ -35,6 +35,16 @@ def list_admin_restaurant_statements(
 ) -> StatementPage:
     with runtime.open_read_session() as session:
         return list_statements(session, period, cursor, restaurant_id=restaurant_id)
+
+
+@router.get("/couriers/{userId}/statements/{restaurantId}")
+def get_admin_statement(
+    runtime: AppRuntime, user_id: UserId, restaurant_id: RestaurantId, period: RequestedPeriod
+) -> StatementRead:
+    with runtime.open_read_session() as session:
+        return get_statement_or_raise(
+            session, period, courier_id=user_id, restaurant_id=restaurant_id
+        )
 
 
 @router.get("/couriers/{userId}/statements/{restaurantId}/payments")

@@ -78,5 +78,6 @@ def test_administrator_reads_the_adjusted_statement(client, admin):
     (payment,) = read_all_pages(client, f"{path}/{restaurant.id}/payments", admin)
 
     assert (statement["dueMad"], payment["amountMad"]) == (-30, 30)
+    assert client.get(f"{path}/{restaurant.id}", headers=admin.headers).json() == statement
     path = f"/admin/restaurants/{restaurant.id}/statements"
     assert read_all_pages(client, path, admin) == [statement]
