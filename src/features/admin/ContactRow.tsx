@@ -1,0 +1,26 @@
+import { type IconName, ListRow } from '../../components';
+import { formatPhone } from '../../lib/phone';
+import { CallButton } from '../orders/CallButton';
+
+type ContactRowProps = {
+  name: string;
+  /** Null or empty when the server hides or has erased the number. */
+  phone: string | null;
+  roleLabel: string;
+  icon: IconName;
+  onPress?: () => void;
+};
+
+export function ContactRow({ name, phone, roleLabel, icon, onPress }: ContactRowProps) {
+  return (
+    <ListRow
+      icon={icon}
+      tone="neutral"
+      title={name}
+      subtitle={phone ? `${roleLabel} · ${formatPhone(phone)}` : roleLabel}
+      end={phone ? <CallButton name={name} phone={phone} /> : undefined}
+      hasChevron={Boolean(onPress)}
+      onPress={onPress}
+    />
+  );
+}
