@@ -3,6 +3,7 @@
 import json
 import os
 import re
+import secrets
 import subprocess
 import sys
 import time
@@ -11,7 +12,9 @@ from pathlib import Path
 
 import httpx2
 
-from dev.settings import SERVER_DIRECTORY
+from dev.provisioning import create_database_if_missing, drop_database, replace_database_name
+from dev.settings import SERVER_DIRECTORY, DevSettings
+from houma.runtime import create_redis_client
 from tests.smtp_server import find_free_port
 
 TIMEOUT_SECONDS = 90
@@ -53,7 +56,7 @@ class Deployment:
             subprocess.Popen(command, env=self._environment, stdout=log, stderr=log) as process,
         ):
             try:
-                yield
+                yield process
             finally:
                 process.terminate()
                 with suppress(subprocess.TimeoutExpired):
@@ -72,3 +75,23 @@ class Deployment:
         ):
             wait_until(lambda: client.head("/connectivity").is_success)
             yield client
+
+
+@contextmanager
+def create_empty_deployment(directory, settings):
+    name = f"houma_test_{secrets.token_hex(6)}"
+    addresses = DevSettings()
+    own_settings = {
+        "database_url": replace_database_name(addresses.database_url, name),
+        "redis_url": addresses.redis_url,
+        "redis_prefix": name,
+        "uploads_directory": directory / "uploads",
+    }
+    create_database_if_missing(own_settings["database_url"])
+    try:
+        yield Deployment(settings | own_settings, directory)
+    finally:
+        drop_database(own_settings["database_url"])
+        with create_redis_client(addresses) as redis:
+            for key in redis.scan_iter(f"{name}:*", count=1000):
+                redis.delete(key)

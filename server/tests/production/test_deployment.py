@@ -1,47 +1,24 @@
 import json
 import re
 import secrets
-from contextlib import contextmanager
 
 import psycopg
 import pytest
 from websockets import ConnectionClosedError
 
-from dev.provisioning import create_database_if_missing, drop_database, replace_database_name
-from dev.settings import SERVER_DIRECTORY, DevSettings
-from houma.runtime import create_redis_client
+from dev.settings import SERVER_DIRECTORY
 from houma.server import MAX_FRAME_SIZE_BYTES
 from tests.production.deployment import (
     BEAT_COMMAND,
     MIGRATION_COMMAND,
     WORKER_COMMAND,
-    Deployment,
+    create_empty_deployment,
     wait_until,
 )
 from tests.production.town import receive_event, start_town
 from tests.smtp_server import run_smtp_server
 
 DEPLOYMENT_GUIDE = (SERVER_DIRECTORY.parent / "docs" / "deployment.md").read_text()
-
-
-@contextmanager
-def create_empty_deployment(directory, settings):
-    name = f"houma_test_{secrets.token_hex(6)}"
-    addresses = DevSettings()
-    own_settings = {
-        "database_url": replace_database_name(addresses.database_url, name),
-        "redis_url": addresses.redis_url,
-        "redis_prefix": name,
-        "uploads_directory": directory / "uploads",
-    }
-    create_database_if_missing(own_settings["database_url"])
-    try:
-        yield Deployment(settings | own_settings, directory)
-    finally:
-        drop_database(own_settings["database_url"])
-        with create_redis_client(addresses) as redis:
-            for key in redis.scan_iter(f"{name}:*", count=1000):
-                redis.delete(key)
 
 
 @pytest.fixture(scope="module")
