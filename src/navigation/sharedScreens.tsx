@@ -1,7 +1,7 @@
 import { PrivacyScreen } from '../features/account/PrivacyScreen';
 import { AlertsScreen } from '../features/alerts/AlertsScreen';
 import { RestaurantApplicationScreen } from '../features/applications/RestaurantApplicationScreen';
-import { RestaurantPinScreen } from '../features/applications/RestaurantPinScreen';
+import { ApplicationPinScreen } from '../features/applications/ApplicationPinScreen';
 import { RestaurantStatusScreen } from '../features/applications/RestaurantStatusScreen';
 import { CourierApplicationScreen } from '../features/courier/CourierApplicationScreen';
 import { DeliveryScreen } from '../features/delivery/DeliveryScreen';
@@ -22,7 +22,7 @@ export const sharedScreens = (
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Alerts" component={AlertsScreen} />
     <Stack.Screen name="RestaurantApplication" component={RestaurantApplicationScreen} />
-    <Stack.Screen name="RestaurantPin" component={RestaurantPinScreen} />
+    <Stack.Screen name="ApplicationPin" component={ApplicationPinScreen} />
     <Stack.Screen name="RestaurantStatus" component={RestaurantStatusScreen} />
     <Stack.Screen name="CourierApplication" component={CourierApplicationScreen} />
     <Stack.Screen name="Delivery" component={DeliveryScreen} />

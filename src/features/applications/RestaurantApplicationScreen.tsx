@@ -66,7 +66,7 @@ function ApplicationForm({ initialRestaurant, chosenPin }: ApplicationFormProps)
         <PinField
           pin={pin}
           error={formState.isSubmitted && !pin ? t('pin.required') : undefined}
-          onPress={() => navigation.navigate('RestaurantPin', { pin })}
+          onPress={() => navigation.navigate('ApplicationPin', { pin })}
         />
         <FormTextField
           control={control}

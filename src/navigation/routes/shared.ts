@@ -12,7 +12,7 @@ export type SharedParamList = {
   Privacy: undefined;
   Alerts: undefined;
   RestaurantApplication: { pin: Coordinate } | undefined;
-  RestaurantPin: { pin: Coordinate | null };
+  ApplicationPin: { pin: Coordinate | null };
   RestaurantStatus: undefined;
   CourierApplication: undefined;
   Delivery: { orderId: string };

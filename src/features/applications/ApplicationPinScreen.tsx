@@ -8,7 +8,7 @@ import { PinPicker } from '../location/PinPicker';
 import { useInitialPin } from '../location/useInitialPin';
 import { useLocalityText } from '../location/useLocalityText';
 
-export function RestaurantPinScreen({ navigation, route }: ScreenProps<'RestaurantPin'>) {
+export function ApplicationPinScreen({ navigation, route }: ScreenProps<'ApplicationPin'>) {
   const { t } = useTranslation('applications');
   const initialPin = useInitialPin();
   const [pin, setPin] = useState(route.params.pin ?? initialPin);
