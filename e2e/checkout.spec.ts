@@ -76,6 +76,31 @@ test('check 5: Checkout preselects the second address once it is the default', a
   await expect(getVisibleText(page, '24 rue des Orangers')).toBeHidden();
 });
 
+test('an address added at Checkout keeps the dragged pin and receives the order', async ({
+  openPhone,
+  restaurant,
+  customer,
+  location,
+}) => {
+  const page = await openPhone({ user: customer });
+  await addToBasket(page, restaurant.name, ['Harira']);
+  await openCheckout(page);
+  await page.getByRole('button', { name: 'New address' }).click();
+  await page.getByLabel('Street, building, floor').fill('7 derb El Ward');
+  await page.getByTestId('map').dragTo(page.getByTestId('map'), {
+    sourcePosition: { x: 100, y: 150 },
+    targetPosition: { x: 100, y: 250 },
+  });
+  await page.getByRole('button', { name: 'Save address' }).click();
+
+  await getPlaceOrderButton(page).click();
+
+  await expect(page.getByRole('button', { name: /^Cancel/ })).toBeVisible();
+  const [{ addressSnapshot }] = await listOrders(customer);
+  expect(addressSnapshot.details).toBe('7 derb El Ward');
+  expect(addressSnapshot.lat).toBeGreaterThan(location.lat);
+});
+
 test('check 10: an item that became unavailable is ordered only after the diff is confirmed', async ({
   openPhone,
   restaurant,

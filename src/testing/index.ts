@@ -18,6 +18,7 @@ export {
 } from './courierFactories';
 export { createId, createUser } from './factories';
 export { createManagedRestaurant } from './managedRestaurantFactory';
+export { createMenuEditorOptions } from './menuEditorOptions';
 export { createOrderLine, createOrderRead } from './orderFactory';
 export { renderScreen, renderWithProviders } from './renderScreen';
 export { setAppState, TEST_TOKEN } from './testEnvironment';

@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+
+const IsInGroupContext = createContext(false);
 
 type ChipProps = {
   label: string;
@@ -16,6 +18,7 @@ type ChipProps = {
 };
 
 export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipProps) {
+  const isInGroup = useContext(IsInGroupContext);
   const foreground = isSelected ? 'textInverse' : 'textPrimary';
   return (
     <Touchable
@@ -25,7 +28,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipP
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isInGroup && styles.grouped, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={foreground} />}
         <Text variant="label" weight={isSelected ? 'semiBold' : 'medium'} color={foreground}>
           {label}
@@ -41,7 +44,7 @@ type ChipGroupProps = { accessibilityLabel: string; children: ReactNode };
 export function ChipGroup({ accessibilityLabel, children }: ChipGroupProps) {
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.group}>
-      {children}
+      <IsInGroupContext value>{children}</IsInGroupContext>
     </View>
   );
 }
@@ -58,6 +61,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.surfaceVariant,
   },
+  // The chips of a group grow to share its width, so a low minimum keeps them on one line.
+  grouped: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.primary },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
 });

@@ -29,8 +29,8 @@ export function MapArea({ children, topStart, topEnd, bottomEnd, minHeight = 150
     >
       {children}
       <View style={[styles.topControls, { top }]}>
-        <View style={styles.control}>{topStart}</View>
-        <View style={styles.control}>{topEnd}</View>
+        <View style={styles.startControl}>{topStart}</View>
+        <View style={styles.endControl}>{topEnd}</View>
       </View>
       {hasBottomRow && <View style={styles.bottomControl}>{bottomEnd}</View>}
     </View>
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  control: { flexShrink: 1 },
+  startControl: { flexShrink: 1 },
+  endControl: { maxWidth: '80%' },
   bottomControl: { position: 'absolute', end: spacing.lg, bottom: BOTTOM_CONTROL_OFFSET },
 });

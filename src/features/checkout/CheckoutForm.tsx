@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -50,6 +51,14 @@ export function CheckoutForm({
     optionNames: line.options.map(option => option.name),
     amountMad: calculateLinePrice(line),
   }));
+
+  // Otherwise the refusal would show again when the restaurant reopens.
+  const isRefusalSuperseded = error !== null && checkout.blocker === 'closed';
+  useEffect(() => {
+    if (isRefusalSuperseded) {
+      reset();
+    }
+  }, [isRefusalSuperseded, reset]);
 
   function submitForm(): void {
     Keyboard.dismiss();

@@ -39,7 +39,7 @@ function DiffRow({ start, title, detail, badgeLabel, oldAmountMad, newAmountMad 
         ) : null}
         <Row justify="space-between" isWrapping>
           <Badge isInline tone={newAmountMad === null ? 'error' : 'warning'} label={badgeLabel} />
-          <Row isWrapping>
+          <Row isWrapping justify="flex-end" style={styles.amounts}>
             {newAmountMad !== oldAmountMad && (
               <Text
                 accessibilityHint={t('diff.oldAmount')}
@@ -104,5 +104,6 @@ export function FeeDiffRow({ diff }: { diff: BasketChangedDetails }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
+  amounts: { flexGrow: 1, flexShrink: 1 },
   oldAmount: { textDecorationLine: 'line-through' },
 });
