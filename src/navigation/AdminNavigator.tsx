@@ -5,6 +5,8 @@ import { AdminUserScreen } from '../features/admin/accounts/AdminUserScreen';
 import { RestaurantPinScreen } from '../features/admin/accounts/RestaurantPinScreen';
 import { useAdminOverview } from '../features/admin/adminQueries';
 import { AuditLogScreen } from '../features/admin/audit/AuditLogScreen';
+import { AdminStatementScreen } from '../features/admin/cash/AdminStatementScreen';
+import { AdminStatementsScreen } from '../features/admin/cash/AdminStatementsScreen';
 import { AdminOrderScreen } from '../features/admin/orders/AdminOrderScreen';
 import { AdminOrdersScreen } from '../features/admin/orders/AdminOrdersScreen';
 import { VerificationsScreen } from '../features/admin/verifications/VerificationsScreen';
@@ -47,6 +49,8 @@ export function AdminNavigator() {
       <Stack.Screen name="AdminOrder" component={AdminOrderScreen} />
       <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />
       <Stack.Screen name="ZoneRestaurants" component={ZoneRestaurantsScreen} />
+      <Stack.Screen name="AdminStatements" component={AdminStatementsScreen} />
+      <Stack.Screen name="AdminStatement" component={AdminStatementScreen} />
       <Stack.Screen name="AuditLog" component={AuditLogScreen} />
       {sharedScreens}
     </Stack.Navigator>

@@ -64,6 +64,8 @@ export function useActionSheet(): { openAction: OpenAction; actionSheet: ReactNo
   const { target, key, isOpen, open, close } = useSheetTarget<ActionTarget>();
   return {
     openAction: (actionName, subject) => open({ actionName, subject }),
-    actionSheet: target && <AdminActionSheet key={key} {...target} isOpen={isOpen} onClose={close} />,
+    actionSheet: target && (
+      <AdminActionSheet key={key} {...target} isOpen={isOpen} onClose={close} />
+    ),
   };
 }
