@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../lib/useFormat';
 import { Text } from '../base/Text';
@@ -19,7 +20,11 @@ export function AmountRow({ label, amountMad, emphasis = 'regular', badge }: Amo
   return (
     <Row accessible>
       <Row isFlexible isWrapping>
-        <Text variant={variant} color={emphasis === 'regular' ? 'textSecondary' : 'textPrimary'}>
+        <Text
+          variant={variant}
+          color={emphasis === 'regular' ? 'textSecondary' : 'textPrimary'}
+          style={styles.label}
+        >
           {label}
         </Text>
         {badge}
@@ -28,3 +33,7 @@ export function AmountRow({ label, amountMad, emphasis = 'regular', badge }: Amo
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+});

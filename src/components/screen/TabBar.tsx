@@ -77,13 +77,17 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 const styles = StyleSheet.create({
   bar: {
+    paddingHorizontal: spacing.xs,
     flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  // Equal widths, except where a long label needs more on a narrow screen.
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
     alignItems: 'center',
     gap: spacing.xxs,
     minHeight: sizes.control,

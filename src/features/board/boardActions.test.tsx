@@ -16,6 +16,10 @@ async function openOptions() {
   await press(/^Options for order/);
 }
 
+// Real countdown timers would update state outside `act`.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
 test('shows the note of a line with the name of its item', async () => {
   const lines = [createOrderLine({ name: 'Harira', note: 'Sans piment' })];
   await renderBoard([createPlacedOrder({ lines })]);

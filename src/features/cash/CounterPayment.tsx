@@ -22,7 +22,6 @@ export function CounterPayment({ order, courierId }: { order: OrderRead; courier
     <Button
       size="compact"
       variant="tonal"
-      icon="cash"
       label={t('counter.record')}
       amount={amount}
       isLoading={payment.isPending}

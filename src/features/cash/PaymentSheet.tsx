@@ -12,10 +12,10 @@ import {
   type SheetProps,
   showToast,
 } from '../../components';
-import { parseAmount } from '../../lib/money';
 import { useFormat } from '../../lib/useFormat';
 import { useRecordPayment } from './cashMutations';
 import type { StatementRef } from './cashQueries';
+import { useAmountSchema } from './useAmountSchema';
 
 type PaymentSheetProps = SheetProps & {
   statementRef: StatementRef;
@@ -25,18 +25,7 @@ type PaymentSheetProps = SheetProps & {
 };
 
 function useAmountForm(defaultMad: number) {
-  const { t } = useTranslation(['cash', 'common']);
-  const amount = z
-    .string()
-    .transform((text, context) => {
-      const result = parseAmount(text);
-      if (!result.isValid) {
-        context.addIssue(t(`common:amountError.${result.reason}`));
-        return z.NEVER;
-      }
-      return result.amountMad;
-    })
-    .pipe(z.number().positive(t('form.notPositive')));
+  const amount = useAmountSchema();
   return useForm({
     resolver: zodResolver(z.object({ amount })),
     defaultValues: { amount: useFormat().amountInput(defaultMad) },

@@ -1,9 +1,11 @@
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { PeriodUnit } from '../../api/generated';
 import { Column, IconButton, Row, Text } from '../../components';
 import { useFormat } from '../../lib/useFormat';
+import { spacing } from '../../theme';
 
 type PeriodStepperProps = {
   period: PeriodUnit;
@@ -34,8 +36,10 @@ export function PeriodStepper({ period, dates, firstDate, onChange }: PeriodStep
   }
 
   return (
-    <Row>
+    <Row style={styles.row}>
       <IconButton
+        tone="plain"
+        color="primaryText"
         icon="chevron-left"
         accessibilityLabel={t(`period.previous.${period}`)}
         isDisabled={firstDate === undefined}
@@ -47,6 +51,8 @@ export function PeriodStepper({ period, dates, firstDate, onChange }: PeriodStep
         </Text>
       </Column>
       <IconButton
+        tone="plain"
+        color="primaryText"
         icon="chevron-right"
         accessibilityLabel={t(`period.next.${period}`)}
         isDisabled={lastDate === undefined}
@@ -55,3 +61,8 @@ export function PeriodStepper({ period, dates, firstDate, onChange }: PeriodStep
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The buttons' touch targets are taller than their icons.
+  row: { marginVertical: -spacing.sm },
+});

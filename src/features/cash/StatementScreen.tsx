@@ -1,48 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PaymentRead } from '../../api/generated';
-import { useServerFormat } from '../../api/useServerFormat';
 import {
   Banner,
   Button,
   Card,
-  ListRow,
   Screen,
   ScreenFooter,
   ScreenHeader,
   SectionHeader,
   Text,
 } from '../../components';
-import { isolateText } from '../../i18n';
 import { createIdempotencyKey } from '../../lib/idempotencyKey';
 import { type ScreenProps, useAppNavigation } from '../../lib/navigation';
-import { useFormat } from '../../lib/useFormat';
 import { PagedList } from '../paging/PagedList';
 import { usePayments, useStatement } from './cashQueries';
 import { CashTotalRows } from './CashTotalRows';
 import { PeriodControl } from './PeriodControl';
+import { PaymentRow } from './PaymentRow';
 import { PaymentSheet } from './PaymentSheet';
 import { getBalanceState, getCounterpartyName } from './statement';
 import { SummaryPlaceholder } from './SummaryPlaceholder';
-
-function PaymentRow({ payment }: { payment: PaymentRead }) {
-  const { t } = useTranslation(['cash', 'common']);
-  const format = useFormat();
-  const { dayAndTime } = useServerFormat();
-  const { kind, orderNumber, reason, createdAt, amountMad } = payment;
-  const details = [
-    dayAndTime(createdAt),
-    reason && t('common:quoted', { text: isolateText(reason) }),
-  ];
-  return (
-    <ListRow
-      title={orderNumber ? t('payments.counter', { number: orderNumber }) : t(`payments.${kind}`)}
-      subtitle={details.filter(Boolean).join(' · ')}
-      end={<Text variant="label">{format.money(amountMad)}</Text>}
-    />
-  );
-}
 
 export function StatementScreen({ route }: ScreenProps<'Statement'>) {
   const { t } = useTranslation('cash');
