@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceVariant,
   },
   // The chips of a group grow to share its width, so a low minimum keeps them on one line.
-  grouped: { paddingHorizontal: spacing.sm },
+  grouped: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.primary },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
 });

@@ -29,6 +29,10 @@ export function CheckoutFooter({ checkout, error, isPending, onSubmit }: Checkou
     if (blocker) {
       return <BlockerNotice blocker={blocker} checkout={checkout} />;
     }
+    // The field's own error can be scrolled out of view.
+    if (checkout.request === null && checkout.changeInput.isComplete) {
+      return <Banner tone="error" message={t('change.invalid')} />;
+    }
     if (error && !isOutcomeUnknown(error)) {
       const action = hasErrorCode(error, 'too_many_active_orders')
         ? { label: t('viewOrders'), onPress: () => navigation.popTo('Tabs', { screen: 'Orders' }) }

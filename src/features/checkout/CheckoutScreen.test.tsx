@@ -219,6 +219,7 @@ describe('change for a total of 87', () => {
     await pressButton(/^Place order/);
 
     expect(screen.getByText(/at least the total: 87\.00/)).toBeOnTheScreen();
+    expect(screen.getByText('Check the amount you will hand over.')).toBeOnTheScreen();
     expect(api.getRequests('POST /orders')).toEqual([]);
   });
 });

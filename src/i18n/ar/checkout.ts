@@ -40,6 +40,7 @@ export const checkout: Catalog<'checkout'> = {
     none: 'لا',
     other: 'آخر',
     amount: 'المبلغ الذي ستدفعه',
+    invalid: 'تحقّق من المبلغ الذي ستدفعه.',
     belowTotal: 'أدخل المبلغ الإجمالي على الأقل: {{total}}',
     due: 'سيُرجع لك الموصّل {{amount}}',
   },

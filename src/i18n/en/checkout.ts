@@ -40,6 +40,7 @@ export const checkout: Catalog<'checkout'> = {
     none: 'No',
     other: 'Other',
     amount: 'Amount you will hand over',
+    invalid: 'Check the amount you will hand over.',
     belowTotal: 'Enter at least the total: {{total}}',
     due: 'The courier will give you back {{amount}}',
   },

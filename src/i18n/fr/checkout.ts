@@ -38,6 +38,7 @@ export const checkout = {
     none: 'Non',
     other: 'Autre',
     amount: 'Montant que vous donnerez',
+    invalid: 'Vérifiez le montant que vous donnerez.',
     belowTotal: 'Indiquez au moins le total\u00A0: {{total}}',
     due: 'Le livreur vous rendra {{amount}}',
   },
