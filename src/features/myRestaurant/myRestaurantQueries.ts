@@ -18,7 +18,8 @@ import {
   updateRestaurantSettings,
 } from '../../api/generated';
 import { useRealtimeEvent } from '../../api/realtimeHooks';
-import { useIsSignedIn } from '../session/sessionStore';
+import { getUser, useIsSignedIn } from '../session/sessionStore';
+import { refreshUserInBackground } from '../session/useAccountSync';
 
 /** No event marks the end of a pause or the start of an opening interval. */
 const OPEN_STATE_POLLING_INTERVAL_MS = 60_000;
@@ -30,10 +31,19 @@ export const myRestaurantKeys = {
   team: (restaurantId: string) => ['myRestaurant', 'team', restaurantId] as const,
 };
 
+async function fetchMyRestaurant(signal: AbortSignal): Promise<MyRestaurant> {
+  const membership = await callApi(getMyRestaurant({ signal }));
+  // The roles lag behind the membership when `account.updated` was lost.
+  if (getUser()?.roles.includes('restaurant') !== (membership.restaurant !== null)) {
+    refreshUserInBackground();
+  }
+  return membership;
+}
+
 export function useMyRestaurant() {
   return useQuery({
     queryKey: myRestaurantKeys.membership,
-    queryFn: ({ signal }) => callApi(getMyRestaurant({ signal })),
+    queryFn: ({ signal }) => fetchMyRestaurant(signal),
     enabled: useIsSignedIn(),
     refetchInterval: query =>
       query.state.data?.restaurant?.isOpen ? OPEN_STATE_POLLING_INTERVAL_MS : false,

@@ -10,7 +10,7 @@ import { setUser } from './sessionStore';
 /** The socket's next connection repeats a failed background request, so the user is not told. */
 function ignoreError(): void {}
 
-function refreshUserInBackground(): void {
+export function refreshUserInBackground(): void {
   refreshUser().catch(ignoreError);
 }
 

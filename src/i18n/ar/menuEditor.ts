@@ -27,7 +27,7 @@ export const menuEditor: Catalog<'menuEditor'> = {
     delete: 'حذف الفئة',
     deleteMessage: 'ستُحذف كل أطباقها أيضًا. لن تتغير الطلبات السابقة.',
     addFirstItem: 'إضافة أول طبق',
-    hidden: 'لا يراها الزبناء ما دامت فارغة',
+    hidden: 'الفئة الفارغة لا تظهر للزبناء',
   },
   deleteTitle: 'حذف «{{name}}»؟',
   sort: {

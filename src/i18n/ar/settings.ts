@@ -41,7 +41,7 @@ export const settings: Catalog<'settings'> = {
   schedules: {
     title: 'رمضان والعطل',
     add: 'إضافة فترة خاصة',
-    hint: 'تعوّض أوقات عملك بين تاريخين',
+    hint: 'أوقات خاصة أو إغلاق',
     current: 'جارية',
     ended: 'انتهت',
     dates: 'من {{start}} إلى {{end}}',

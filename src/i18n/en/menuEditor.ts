@@ -27,7 +27,7 @@ export const menuEditor: Catalog<'menuEditor'> = {
     delete: 'Delete the category',
     deleteMessage: 'All its dishes will be deleted too. Past orders do not change.',
     addFirstItem: 'Add the first dish',
-    hidden: 'Hidden from customers while it is empty',
+    hidden: 'An empty category is hidden',
   },
   deleteTitle: 'Delete “{{name}}”?',
   sort: {

@@ -41,7 +41,7 @@ export const settings: Catalog<'settings'> = {
   schedules: {
     title: 'Ramadan and holidays',
     add: 'Add a period',
-    hint: 'Replaces your hours between two dates',
+    hint: 'Special hours or a closure',
     current: 'Current',
     ended: 'Ended',
     dates: 'From {{start}} to {{end}}',

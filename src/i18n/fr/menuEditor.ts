@@ -25,7 +25,7 @@ export const menuEditor = {
     delete: 'Supprimer la catégorie',
     deleteMessage: 'Tous ses plats seront supprimés aussi. Les commandes passées ne changent pas.',
     addFirstItem: 'Ajouter le premier plat',
-    hidden: 'Invisible pour les clients tant qu’elle est vide',
+    hidden: 'Une catégorie vide est masquée',
   },
   deleteTitle: 'Supprimer «\u00A0{{name}}\u00A0»\u00A0?',
   sort: {

@@ -3,7 +3,7 @@ export const settings = {
   open: {
     title: 'Restaurant ouvert',
     on: 'Vous recevez des commandes',
-    off: 'Vous ne recevez pas de commandes',
+    off: 'Aucune nouvelle commande',
   },
   pickup: {
     title: 'À emporter',
@@ -39,7 +39,7 @@ export const settings = {
   schedules: {
     title: 'Ramadan et jours fériés',
     add: 'Ajouter une période',
-    hint: 'Remplace vos horaires entre deux dates',
+    hint: 'Horaires spéciaux ou fermeture',
     current: 'En cours',
     ended: 'Terminée',
     dates: 'Du {{start}} au {{end}}',

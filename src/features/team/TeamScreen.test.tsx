@@ -1,0 +1,69 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { MemberRole } from '../../api/generated';
+import {
+  createId,
+  createManagedRestaurant,
+  createUser,
+  renderScreen,
+  replyWithError,
+} from '../../testing';
+import { TeamScreen } from './TeamScreen';
+
+const MEMBER_PATH = '/restaurants/:id/members/:userId';
+
+async function renderTeam(memberRole: MemberRole) {
+  const user = createUser({ name: 'Zhor Berrada', roles: ['customer', 'restaurant'] });
+  const team = {
+    members: [
+      { userId: user.id, name: user.name, phone: user.phone, role: memberRole },
+      { userId: createId(), name: 'Hamza Idrissi', phone: '+212661234567', role: 'staff' },
+    ],
+    invitations: [],
+  };
+  const { api } = await renderScreen(TeamScreen, {
+    user,
+    api: {
+      'GET /users/me/restaurant': {
+        restaurant: createManagedRestaurant({ memberRole }),
+        invitations: [],
+      },
+      'GET /restaurants/:id/team': team,
+      [`PATCH ${MEMBER_PATH}`]: team,
+      [`DELETE ${MEMBER_PATH}`]: replyWithError('last_owner', 409),
+    },
+  });
+  return api;
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('an owner promotes a member', async () => {
+  const api = await renderTeam('owner');
+
+  await pressButton(/Hamza Idrissi/);
+  await pressButton('Make owner');
+
+  await waitFor(() =>
+    expect(api.getRequests(`PATCH ${MEMBER_PATH}`)).toMatchObject([{ body: { role: 'owner' } }]),
+  );
+});
+
+test('tells the only owner why they cannot leave', async () => {
+  await renderTeam('owner');
+
+  await pressButton(/Zhor Berrada/);
+  await pressButton('Leave the team');
+  await pressButton('Leave');
+
+  expect(await screen.findByText(/The restaurant must keep an owner/)).toBeOnTheScreen();
+});
+
+test('staff can neither add nor edit a member', async () => {
+  await renderTeam('staff');
+
+  expect(await screen.findByText('Only owners manage the team.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Add a member|Hamza Idrissi/ })).toBeNull();
+});
