@@ -159,6 +159,7 @@ def upgrade() -> None:
         sa.Column("cover_photo_id", sa.Uuid(), nullable=True),
         sa.Column("category_names", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
+        sa.Column("pair_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
         sa.CheckConstraint(
             "verification <> 'verified' OR zone_id IS NOT NULL",
             name=op.f("ck_restaurants_verified_zone"),
@@ -186,6 +187,14 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(
+        op.f("ix_restaurants_pair_vector"),
+        "restaurants",
+        ["pair_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
         "ix_restaurants_pending",
         "restaurants",
         ["applied_at", "id"],
@@ -201,7 +210,12 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_with={"fastupdate": "off"},
     )
-    op.create_index(op.f("ix_restaurants_zone_id"), "restaurants", ["zone_id"], unique=False)
+    op.create_index(
+        op.f("ix_restaurants_zone_id_applied_at_id"),
+        "restaurants",
+        ["zone_id", "applied_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "menu_categories",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -423,6 +437,19 @@ def upgrade() -> None:
         postgresql_where="expires_at IS NOT NULL",
     )
     op.create_index(op.f("ix_photos_restaurant_id"), "photos", ["restaurant_id"], unique=False)
+    op.create_table(
+        "rendered_menus",
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"],
+            ["restaurants.id"],
+            name=op.f("fk_rendered_menus_restaurant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("restaurant_id", name=op.f("pk_rendered_menus")),
+    )
     op.create_table(
         "restaurant_invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
