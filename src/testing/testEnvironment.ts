@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, timeoutManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
@@ -28,18 +28,6 @@ export type TestEnvironment = {
 };
 
 const appStateListeners = new Set<(appState: AppStateStatus) => void>();
-
-// React Query's garbage-collection timers would keep Jest running for 5 minutes.
-timeoutManager.setTimeoutProvider({
-  setTimeout(callback, delayMs) {
-    const timer = setTimeout(callback, delayMs);
-    (timer as { unref?(): void }).unref?.();
-    return timer;
-  },
-  clearTimeout: timer => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
-  clearInterval: timer => clearInterval(timer),
-});
 
 beforeEach(() => {
   Object.assign(AppState, { currentState: 'active' });
