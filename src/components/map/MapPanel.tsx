@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ComponentRef, type ReactNode, useMemo, useRef, useState } from 'react';
 import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
@@ -32,12 +32,26 @@ export function MapPanel({ children, footer, details }: MapPanelProps) {
       }),
     [isExpanded],
   );
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const toggleOffsetRef = useRef(0);
+  const isScrollPendingRef = useRef(true);
+
+  /** On a small screen, the expanded details start below the visible area. */
+  function scrollToDetailsOnce() {
+    if (isExpanded && isScrollPendingRef.current) {
+      scrollViewRef.current?.scrollTo({ y: toggleOffsetRef.current });
+    }
+    isScrollPendingRef.current = !isExpanded;
+  }
+
   const paddingBottom = footer ? spacing.xs : getBottomPadding(bottomInset);
 
   return (
     <View style={styles.panel} {...(details && swipe.panHandlers)}>
       <SheetHandle />
       <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={scrollToDetailsOnce}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -48,6 +62,9 @@ export function MapPanel({ children, footer, details }: MapPanelProps) {
             aria-label={details.label}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
+            onLayout={({ nativeEvent }) => {
+              toggleOffsetRef.current = nativeEvent.layout.y;
+            }}
             style={styles.toggle}
           >
             <Text variant="label">{details.label}</Text>

@@ -1,23 +1,20 @@
-import { useWindowDimensions } from 'react-native';
-
 import { useFormat } from '../../lib/useFormat';
 import { Text } from '../base/Text';
 import { Card } from '../layout/Card';
 import { ListRow } from '../layout/ListRow';
-
-/** On a narrower screen, or with larger text, the title needs the icon's space. */
-const MIN_WIDTH_FOR_ICON = 360;
+import { useIsNarrowScreen } from '../screen/useIsNarrowScreen';
 
 type CashPanelProps = { title: string; subtitle?: string; amountMad: number };
 
 export function CashPanel({ title, subtitle, amountMad }: CashPanelProps) {
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
+  // On a narrow screen, the title needs the icon's space.
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card variant="inset">
       <ListRow
         isDense
-        icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? 'cash' : undefined}
+        icon={isNarrow ? undefined : 'cash'}
         tone="success"
         title={title}
         subtitle={subtitle}

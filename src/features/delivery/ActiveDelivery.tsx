@@ -13,6 +13,7 @@ import {
   Row,
   Screen,
   Timeline,
+  useIsNarrowScreen,
 } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
 import { useServices } from '../../services/ServicesContext';
@@ -24,6 +25,20 @@ import { DropSection, PickupSection } from './deliverySections';
 import { SharingBanner, useSharingProblem } from './LocationSharing';
 import { NextStepButton } from './NextStepButton';
 import { useActiveDeliveries } from './useActiveDeliveries';
+
+function SharingPill() {
+  const { t } = useTranslation('delivery');
+  const isNarrow = useIsNarrowScreen();
+  return (
+    <View style={styles.sharingPill}>
+      <MapPill
+        icon="access-point"
+        color="success"
+        label={t(isNarrow ? 'sharing.activeShort' : 'sharing.active')}
+      />
+    </View>
+  );
+}
 
 /** A restaurant's driver can carry several orders. */
 function DeliverySwitcher({ orderId }: { orderId: string }) {
@@ -80,11 +95,7 @@ export function ActiveDelivery({ order }: { order: OrderRead }) {
         topStart={
           <Row>
             <BackButton tone="surface" onPress={navigation.goBack} />
-            {isSharing && (
-              <View style={styles.sharingPill}>
-                <MapPill icon="access-point" color="success" label={t('sharing.active')} />
-              </View>
-            )}
+            {isSharing && <SharingPill />}
           </Row>
         }
         topEnd={<MapPill label={t('number', { number: order.number })} />}

@@ -141,6 +141,6 @@ test('lets a staff driver deliver with location denied', async () => {
   );
 
   expect(await screen.findByText(/^Location is off/)).toBeOnTheScreen();
-  expect(screen.queryByText('Sharing location')).toBeNull();
+  expect(screen.queryByText(/^(Sharing location|Live)$/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Mark as delivered' })).toBeEnabled();
 });

@@ -46,6 +46,7 @@ export const delivery: Catalog<'delivery'> = {
     offline: 'أنت غير متاح: لا يرى الزبون موقعك.',
     permission: 'الموقع غير مفعّل: لا يستطيع الزبون تتبّعك.',
     failure: 'لم تبدأ مشاركة الموقع. تحقق من خدمة الموقع في الهاتف.',
+    activeShort: 'مباشر',
     goOnline: 'تفعيل',
     allow: 'السماح',
   },

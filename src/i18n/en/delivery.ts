@@ -46,6 +46,7 @@ export const delivery: Catalog<'delivery'> = {
     offline: 'You are offline: the customer cannot see your position.',
     permission: 'Location is off: the customer cannot follow you.',
     failure: 'Location sharing did not start. Check the phone’s location setting.',
+    activeShort: 'Live',
     goOnline: 'Go online',
     allow: 'Allow',
   },

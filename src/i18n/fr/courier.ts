@@ -46,7 +46,7 @@ export const courier = {
     map: 'Carte de votre position',
     switch: 'En ligne',
     online: 'Vous êtes en ligne',
-    offline: 'Vous êtes hors ligne',
+    offline: 'Vous êtes hors\u00A0ligne',
     status: {
       waiting: 'En attente d’une course proche',
       offline: 'Passez en ligne pour livrer',

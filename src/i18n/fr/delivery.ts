@@ -44,6 +44,7 @@ export const delivery = {
     offline: 'Vous êtes hors ligne\u00A0: le client ne voit pas votre position.',
     permission: 'Position désactivée\u00A0: le client ne peut pas vous suivre.',
     failure: 'Le partage de position n’a pas démarré. Vérifiez la localisation du téléphone.',
+    activeShort: 'En direct',
     goOnline: 'Passer en ligne',
     allow: 'Autoriser',
   },
