@@ -2,12 +2,14 @@ import { createRestaurant, expect, offsetNorth, test } from './support';
 import { createRestaurantApplicant, createSilentCourierOrder } from './support/admin';
 import { pressButton } from './support/buttons';
 
+/** No other test has a zone near enough to be suggested here. */
+const LAAYOUNE = { lat: 27.15, lng: -13.2 };
+
 test('an approval in a zone created for it updates the applicant’s app live', async ({
   openPhone,
   admin,
-  location,
 }) => {
-  const applicant = await createRestaurantApplicant('Snack Al Fath', location);
+  const applicant = await createRestaurantApplicant('Snack Al Fath', LAAYOUNE);
   const applicantPage = await openPhone({ user: applicant });
   const pendingNotice = applicantPage.getByText('Your application is being verified.');
   await expect(pendingNotice).toBeVisible();

@@ -8,6 +8,7 @@ type ContactRowProps = {
   phone: string | null;
   roleLabel: string;
   icon: IconName;
+  /** Opens the contact's own page. A row without one shows the number in place of the role. */
   onPress?: () => void;
 };
 
@@ -17,7 +18,7 @@ export function ContactRow({ name, phone, roleLabel, icon, onPress }: ContactRow
       icon={icon}
       tone="neutral"
       title={name}
-      subtitle={phone ? `${roleLabel} · ${formatPhone(phone)}` : roleLabel}
+      subtitle={phone && !onPress ? formatPhone(phone) : roleLabel}
       end={phone ? <CallButton name={name} phone={phone} /> : undefined}
       hasChevron={Boolean(onPress)}
       onPress={onPress}

@@ -265,7 +265,7 @@ export const admin: Catalog<'admin'> = {
     amount: 'المبلغ',
     reason: 'السبب',
     reasonRequired: 'أدخل السبب.',
-    result: 'بعد التصحيح: {{balance}}',
+    result: 'بعد التصحيح:\n{{balance}}',
     save: 'حفظ التصحيح',
     done: 'تم تصحيح الرصيد.',
   },

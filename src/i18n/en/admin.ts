@@ -264,7 +264,7 @@ export const admin: Catalog<'admin'> = {
     amount: 'Amount',
     reason: 'Reason',
     reasonRequired: 'Enter the reason.',
-    result: 'After the adjustment: {{balance}}',
+    result: 'After the adjustment:\n{{balance}}',
     save: 'Save adjustment',
     done: 'Balance adjusted.',
   },

@@ -227,7 +227,7 @@ export const admin = {
     },
   },
   restaurant: {
-    minOrder: 'Minimum de commande',
+    minOrder: 'Minimum',
     prepTime: 'Préparation',
   },
   pin: {
@@ -265,7 +265,7 @@ export const admin = {
     amount: 'Montant',
     reason: 'Motif',
     reasonRequired: 'Saisissez le motif.',
-    result: 'Après correction\u00A0: {{balance}}',
+    result: 'Après correction\u00A0:\n{{balance}}',
     save: 'Enregistrer la correction',
     done: 'Solde corrigé.',
   },

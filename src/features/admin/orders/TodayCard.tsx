@@ -5,8 +5,8 @@ import { AmountRow, Card, Column, SectionHeader, StatsRow } from '../../../compo
 import { useAdminOverview } from '../adminQueries';
 
 const COUNT_ROWS = [
-  ['activeOrderCount', 'completedOrderCount', 'onlineCourierCount'],
-  ['cancelledOrderCount', 'rejectedOrderCount'],
+  ['activeOrderCount', 'onlineCourierCount'],
+  ['completedOrderCount', 'cancelledOrderCount', 'rejectedOrderCount'],
 ] as const satisfies (keyof AdminOverview)[][];
 
 export function TodayCard() {
