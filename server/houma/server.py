@@ -12,6 +12,9 @@ UVICORN_OPTIONS: dict[str, Any] = {
     # Longer than the proxy's idle timeout, so that the proxy never reuses a closing connection.
     "timeout_keep_alive": 75,
     "timeout_graceful_shutdown": 15,
+    # A new worker answers only after its imports. With the default of 5 s, a busy host kills each
+    # replacement before it serves. A worker that has exited is still replaced at once.
+    "timeout_worker_healthcheck": 60,
     # Uvicorn's access log holds query strings. RequestContextMiddleware replaces it.
     "access_log": False,
     "server_header": False,
