@@ -27,11 +27,16 @@ class Period:
     first_date: date
     last_date: date
 
+    @property
+    def start_time(self) -> datetime:
+        return get_business_day_start(self.first_date)
+
+    @property
+    def end_time(self) -> datetime:
+        return get_business_day_start(self.last_date + timedelta(days=1))
+
     def build_condition(self, column: SQLColumnExpression[datetime | None]) -> ColumnElement[bool]:
-        return and_(
-            column >= get_business_day_start(self.first_date),
-            column < get_business_day_start(self.last_date + timedelta(days=1)),
-        )
+        return and_(column >= self.start_time, column < self.end_time)
 
 
 def build_period(unit: PeriodUnit, business_date: date | None = None) -> Period:

@@ -57,9 +57,13 @@ class Runtime:
         self._publisher = EventPublisher(self.redis, settings.redis_prefix)
 
     @contextmanager
-    def begin_transaction(self) -> Iterator[Session]:
-        """Commit on exit, then send the events and pushes that the services queued."""
-        with Session(self.engine, expire_on_commit=False) as session, session.begin():
+    def begin_transaction(self, *, is_single_statement: bool = False) -> Iterator[Session]:
+        """Commit on exit, then send the events and pushes that the services queued.
+
+        A single statement is atomic by itself, and saves the round trips of BEGIN and COMMIT.
+        """
+        engine = self._autocommit_engine if is_single_statement else self.engine
+        with Session(engine, expire_on_commit=False) as session, session.begin():
             yield session
         self._publisher.publish_messages(get_queued_messages(session))
         for push in get_queued_pushes(session):

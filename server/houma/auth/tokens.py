@@ -75,7 +75,8 @@ def decode_token(settings: Settings, token: str) -> TokenClaims:
 
 def authenticate_token(session: Session, settings: Settings, token: str) -> Principal:
     auth_session_id = decode_token(settings, token).auth_session_id
-    row = session.execute(SELECT_SESSION_USER, {"auth_session_id": auth_session_id}).first()
+    parameters = {"auth_session_id": auth_session_id}
+    row = session.connection().execute(SELECT_SESSION_USER, parameters).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "token is revoked")
     return Principal(id=row.id, roles=row.roles, auth_session_id=auth_session_id)

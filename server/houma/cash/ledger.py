@@ -1,5 +1,6 @@
 """Balances and statements, derived from orders and payments so that they cannot drift."""
 
+from datetime import datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -7,9 +8,10 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import (
     ColumnElement,
-    Label,
     Select,
+    SQLColumnExpression,
     and_,
+    bindparam,
     func,
     literal,
     literal_column,
@@ -45,65 +47,86 @@ IS_ADVANCE = and_(
     Order.completed_at.is_(None),
 )
 
-# One row per delivery, per payment and per advance.
+# Without a period the bounds are NULL, and so are the sums over the period.
+PERIOD_START = bindparam("period_start", None, type_=Order.completed_at.type)
+PERIOD_END = bindparam("period_end", None, type_=Order.completed_at.type)
+TOTAL_NAMES = (
+    "entry_count",
+    "delivery_count",
+    "kept_mad",
+    "owed_mad",
+    "paid_mad",
+    "balance_mad",
+    "advance_mad",
+)
+
+
+def is_in_period(time: SQLColumnExpression[datetime | None]) -> ColumnElement[bool]:
+    return and_(time >= PERIOD_START, time < PERIOD_END)
+
+
+def select_totals(
+    model: type[Order | CashPayment], **totals: ColumnElement[Any]
+) -> Select[*tuple[Any, ...]]:
+    """Group `model` by courier and restaurant. A total that is not in `totals` is 0."""
+    columns = [totals.get(name, literal_column("0")).label(name) for name in TOTAL_NAMES]
+    pair = (model.courier_id, model.restaurant_id)
+    return select(*pair, *columns).group_by(*pair)
+
+
+_is_delivered_in_period = is_in_period(Order.completed_at)
+_is_paid_in_period = is_in_period(CashPayment.created_at)
+
+# Up to three rows per pair: its deliveries, its payments and its advances. Each table is summed
+# before the union, in the order of its covering index.
 LEDGER = union_all(
-    select(
-        Order.courier_id,
-        Order.restaurant_id,
-        Order.completed_at.label("at"),
-        literal_column("1").label("delivery_count"),
-        Order.delivery_fee_mad.label("kept_mad"),
-        Order.subtotal_mad.label("owed_mad"),
-        ZERO.label("paid_mad"),
-        ZERO.label("advance_mad"),
+    select_totals(
+        Order,
+        entry_count=func.count().filter(_is_delivered_in_period),
+        delivery_count=func.count().filter(_is_delivered_in_period),
+        kept_mad=func.sum(Order.delivery_fee_mad).filter(_is_delivered_in_period),
+        owed_mad=func.sum(Order.subtotal_mad).filter(_is_delivered_in_period),
+        balance_mad=func.sum(Order.subtotal_mad),
     ).where(IS_PLATFORM_DELIVERY),
-    select(
-        CashPayment.courier_id,
-        CashPayment.restaurant_id,
-        CashPayment.created_at,
-        literal_column("0"),
-        ZERO,
-        ZERO,
-        CashPayment.amount_mad,
-        ZERO,
+    select_totals(
+        CashPayment,
+        entry_count=func.count().filter(_is_paid_in_period),
+        paid_mad=func.sum(CashPayment.amount_mad).filter(_is_paid_in_period),
+        balance_mad=-func.sum(CashPayment.amount_mad),
     ),
-    select(
-        Order.courier_id,
-        Order.restaurant_id,
-        CashPayment.created_at,
-        literal_column("0"),
-        ZERO,
-        ZERO,
-        ZERO,
-        CashPayment.amount_mad,
-    ).join(CashPayment, IS_ADVANCE),
+    select_totals(
+        Order,
+        entry_count=func.count().filter(_is_paid_in_period),
+        advance_mad=func.sum(CashPayment.amount_mad),
+    ).join_from(Order, CashPayment, IS_ADVANCE),
 ).subquery("ledger")
 
-BALANCE_MAD = func.coalesce(func.sum(LEDGER.c.owed_mad - LEDGER.c.paid_mad), ZERO)
-ADVANCE_MAD = func.coalesce(func.sum(LEDGER.c.advance_mad), ZERO)
+
+def sum_ledger(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    return func.coalesce(func.sum(column), ZERO)
+
+
+BALANCE_MAD = sum_ledger(LEDGER.c.balance_mad)
+ADVANCE_MAD = sum_ledger(LEDGER.c.advance_mad)
 DUE_MAD = BALANCE_MAD + ADVANCE_MAD
+TOTAL_COLUMNS = (
+    sum_ledger(LEDGER.c.delivery_count).label("delivery_count"),
+    sum_ledger(LEDGER.c.kept_mad + LEDGER.c.owed_mad).label("collected_mad"),
+    sum_ledger(LEDGER.c.kept_mad).label("kept_mad"),
+    sum_ledger(LEDGER.c.owed_mad).label("owed_mad"),
+    sum_ledger(LEDGER.c.paid_mad).label("paid_mad"),
+    BALANCE_MAD.label("balance_mad"),
+    ADVANCE_MAD.label("advance_mad"),
+    DUE_MAD.label("due_mad"),
+)
 
 STATEMENT_CURSOR: CursorCodec[tuple[Decimal, UUID, UUID]] = CursorCodec(
     TypeAdapter(tuple[Amount, UUID, UUID])
 )
 
 
-def build_total_columns(period: Period) -> list[Label[Any]]:
-    is_in_period = period.build_condition(LEDGER.c.at)
-
-    def sum_period(column: ColumnElement[Any], name: str) -> Label[Any]:
-        return func.coalesce(func.sum(column).filter(is_in_period), 0).label(name)
-
-    return [
-        sum_period(LEDGER.c.delivery_count, "delivery_count"),
-        sum_period(LEDGER.c.kept_mad + LEDGER.c.owed_mad, "collected_mad"),
-        sum_period(LEDGER.c.kept_mad, "kept_mad"),
-        sum_period(LEDGER.c.owed_mad, "owed_mad"),
-        sum_period(LEDGER.c.paid_mad, "paid_mad"),
-        BALANCE_MAD.label("balance_mad"),
-        ADVANCE_MAD.label("advance_mad"),
-        DUE_MAD.label("due_mad"),
-    ]
+def bind_period(period: Period) -> dict[str, datetime]:
+    return {PERIOD_START.key: period.start_time, PERIOD_END.key: period.end_time}
 
 
 def select_by_pair(*columns: ColumnElement[Any], **party_ids: UUID) -> Select[*tuple[Any, ...]]:
@@ -147,17 +170,15 @@ def has_open_balance(session: Session, **party_ids: UUID) -> bool:
 
 
 def get_courier_totals(session: Session, courier_id: UUID, period: Period) -> CashTotals:
-    statement = select(*build_total_columns(period)).where(LEDGER.c.courier_id == courier_id)
-    return CashTotals.model_validate(session.execute(statement).one())
+    statement = select(*TOTAL_COLUMNS).where(LEDGER.c.courier_id == courier_id)
+    return CashTotals.model_validate(session.execute(statement, bind_period(period)).one())
 
 
 def get_statement_or_raise(
     session: Session, period: Period, *, courier_id: UUID, restaurant_id: UUID
 ) -> StatementRead:
-    totals = select_by_pair(
-        *build_total_columns(period), courier_id=courier_id, restaurant_id=restaurant_id
-    )
-    row = session.execute(select_with_names(totals)).first()
+    totals = select_by_pair(*TOTAL_COLUMNS, courier_id=courier_id, restaurant_id=restaurant_id)
+    row = session.execute(select_with_names(totals), bind_period(period)).first()
     if row is None:
         raise NotFoundError("statement", f"{courier_id}/{restaurant_id}")
     return StatementRead.model_validate(row)
@@ -168,9 +189,9 @@ def list_statements(
 ) -> StatementPage:
     """List the pairs with a balance or with activity in `period`, largest amount due first."""
     sort_key = (func.abs(DUE_MAD), LEDGER.c.courier_id, LEDGER.c.restaurant_id)
-    has_activity = func.bool_or(period.build_condition(LEDGER.c.at))
+    has_activity = sum_ledger(LEDGER.c.entry_count) > 0
     totals = (
-        select_by_pair(*build_total_columns(period), **party_ids)
+        select_by_pair(*TOTAL_COLUMNS, **party_ids)
         .having(or_(has_activity, BALANCE_MAD != 0, ADVANCE_MAD != 0))
         .order_by(*(column.desc() for column in sort_key))
         .limit(PAGE_SIZE + 1)
@@ -178,7 +199,7 @@ def list_statements(
     if cursor:
         totals = totals.having(tuple_(*sort_key) < STATEMENT_CURSOR.decode_cursor(cursor))
     rows, next_cursor = STATEMENT_CURSOR.split_page(
-        session.execute(select_with_names(totals)).all(),
+        session.execute(select_with_names(totals), bind_period(period)).all(),
         lambda row: (abs(row.due_mad), row.courier_id, row.restaurant_id),
     )
     return StatementPage(

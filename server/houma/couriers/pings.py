@@ -66,7 +66,7 @@ def record_pings(session: Session, courier_id: UUID, batch: PingBatch) -> bool:
         "lngs": [position.lng for position in positions],
         "headings": [position.heading for position in positions],
     }
-    deliveries = session.execute(RECORD_PINGS, parameters).all()
+    deliveries = session.connection().execute(RECORD_PINGS, parameters).all()
     for order_id, has_moved in deliveries:
         if has_moved:
             event = CourierPingEvent(order_id=order_id, position=positions[0])

@@ -42,6 +42,6 @@ def update_courier_position(runtime: AppRuntime, user: CurrentUser, body: Positi
 @router.post("/pings")
 def upload_pings(runtime: AppRuntime, user: CurrentUser, body: PingBatch) -> PingResponse:
     """Open to staff drivers too. Without an active delivery, it tells the tracker to stop."""
-    with runtime.begin_transaction() as session:
+    with runtime.begin_transaction(is_single_statement=True) as session:
         is_tracking = record_pings(session, user.id, body)
     return PingResponse(commands=[] if is_tracking else [["stop"]])

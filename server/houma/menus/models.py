@@ -55,3 +55,16 @@ class MenuItem(Base):
     def derive_search_vector(self, _: str, name: str) -> str:
         self.search_vector = build_search_vector([name])
         return name
+
+
+class RenderedMenu(Base):
+    """The public menu's JSON. It is current while `version` equals `Restaurant.menu_version`."""
+
+    __tablename__ = "rendered_menus"
+
+    restaurant_id: Mapped[UUID] = mapped_column(
+        ForeignKey("restaurants.id", ondelete="CASCADE"), primary_key=True
+    )
+    version: Mapped[int]
+    # Compressed with zlib, from about 35 kB to 5 kB for 100 items.
+    content: Mapped[bytes]

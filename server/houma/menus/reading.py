@@ -1,26 +1,13 @@
-from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Row, bindparam, select
 from sqlalchemy.orm import Session
 
-from houma.errors import NotFoundError
 from houma.menus.models import MenuCategory, MenuItem
 from houma.menus.schemas import Menu, MenuCategoryRead, MenuItemRead
-from houma.restaurants.models import Restaurant
 from houma.restaurants.photo_urls import PhotoVariant, build_photo_url
-from houma.runtime import Runtime
-from houma.users.models import Verification
 
-# About 40 kB for a menu of 100 items.
-MAX_CACHED_MENUS = 2000
-
-SELECT_PUBLIC_MENU_VERSION = select(Restaurant.menu_version).where(
-    Restaurant.id == bindparam("restaurant_id"),
-    Restaurant.verification == Verification.VERIFIED,
-    ~Restaurant.is_suspended,
-)
 SELECT_MENU = (
     select(
         MenuCategory.id.label("category_id"),
@@ -65,20 +52,3 @@ def load_menu(session: Session, restaurant_id: UUID) -> Menu:
         if row.id is not None:
             categories[-1].items.append(build_item(row))
     return Menu(categories=categories)
-
-
-def get_public_menu_version_or_raise(session: Session, restaurant_id: UUID) -> int:
-    parameters = {"restaurant_id": restaurant_id}
-    version = session.connection().scalar(SELECT_PUBLIC_MENU_VERSION, parameters)
-    if version is None:
-        raise NotFoundError("restaurant", restaurant_id)
-    return version
-
-
-@lru_cache(maxsize=MAX_CACHED_MENUS)
-def render_public_menu(runtime: Runtime, restaurant_id: UUID, version: int) -> bytes:
-    """Return the menu's JSON. `version` is part of the cache key, so an edit is a cache miss."""
-    with runtime.open_read_session() as session:
-        categories = load_menu(session, restaurant_id).categories
-    menu = Menu(categories=[category for category in categories if category.items])
-    return menu.model_dump_json().encode()

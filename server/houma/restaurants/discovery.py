@@ -15,6 +15,7 @@ from houma.restaurants import nearby_queries
 from houma.restaurants.opening import build_open_parameters
 from houma.restaurants.presentation import build_summary
 from houma.restaurants.schemas import MatchedDish, RestaurantFilter, RestaurantPage
+from houma.search.pairs import build_pair_query
 from houma.search.terms import build_search_query
 
 DISTANCE_CURSOR: CursorCodec[tuple[float, UUID]] = CursorCodec(
@@ -37,14 +38,17 @@ def fetch_rows(
     rows = connection.execute(nearby_queries.SEARCH_NEAREST, parameters).all()
     if len(rows) > PAGE_SIZE:
         return rows
+    if parameters["pair_query"] is not None:
+        return connection.execute(nearby_queries.SEARCH_BY_PAIRS, parameters).all()
     return connection.execute(nearby_queries.SEARCH_EVERYWHERE, parameters).all()
 
 
 def find_matched_dishes(
-    connection: Connection, restaurant_ids: list[UUID], search_query: str | None
+    connection: Connection, restaurants: Sequence[Row[*tuple[Any, ...]]], search_query: str | None
 ) -> dict[UUID, MatchedDish]:
-    if search_query is None or not restaurant_ids:
+    if search_query is None or not restaurants:
         return {}
+    restaurant_ids = [restaurant.id for restaurant in restaurants]
     parameters = {"restaurant_ids": restaurant_ids, "search_query": search_query}
     rows = connection.execute(nearby_queries.SELECT_MATCHED_DISHES, parameters)
     return {row.restaurant_id: MatchedDish.model_validate(row) for row in rows}
@@ -67,10 +71,11 @@ def find_restaurants(connection: Connection, filters: RestaurantFilter) -> Resta
         "is_delivery": filters.mode is OrderMode.DELIVERY,
         "restaurant_ids": filters.restaurant_ids,
         "search_query": search_query,
+        "pair_query": search_query and build_pair_query(filters.query),
     }
     rows, next_cursor = DISTANCE_CURSOR.split_page(
         fetch_rows(connection, parameters), lambda row: (row.distance_km, row.id)
     )
-    dishes = find_matched_dishes(connection, [row.id for row in rows], search_query)
-    items = [build_summary(row, dishes.get(row.id)) for row in rows]
+    dishes = find_matched_dishes(connection, rows, search_query)
+    items = [build_summary(row, dishes) for row in rows]
     return RestaurantPage(items=items, next_cursor=next_cursor)

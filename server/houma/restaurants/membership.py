@@ -1,12 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from houma.errors import NotFoundError
 from houma.realtime.events import RestaurantUpdatedEvent
 from houma.realtime.outbox import queue_event
 from houma.restaurants.models import Restaurant, RestaurantMember
+
+SELECT_MEMBER_IDS = select(RestaurantMember.user_id).where(
+    RestaurantMember.restaurant_id == bindparam("restaurant_id")
+)
 
 
 def get_member_or_raise(session: Session, restaurant_id: UUID, user_id: UUID) -> RestaurantMember:
@@ -17,8 +21,7 @@ def get_member_or_raise(session: Session, restaurant_id: UUID, user_id: UUID) ->
 
 
 def list_member_ids(session: Session, restaurant_id: UUID) -> list[UUID]:
-    statement = select(RestaurantMember.user_id).filter_by(restaurant_id=restaurant_id)
-    return list(session.scalars(statement))
+    return list(session.scalars(SELECT_MEMBER_IDS, {"restaurant_id": restaurant_id}))
 
 
 def queue_restaurant_update(session: Session, restaurant_id: UUID) -> None:

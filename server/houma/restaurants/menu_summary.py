@@ -3,6 +3,7 @@ from sqlalchemy.orm import Session
 
 from houma.menus.models import MenuCategory, MenuItem
 from houma.restaurants.models import Restaurant
+from houma.search.pairs import build_pair_vector
 from houma.search.terms import build_search_vector
 
 SUMMARY_CATEGORY_COUNT = 3
@@ -29,6 +30,6 @@ def refresh_menu_summary(session: Session, restaurant: Restaurant) -> None:
     restaurant.cover_photo_id = next(
         (item.photo_id for item in available_items if item.photo_id), None
     )
-    restaurant.search_vector = build_search_vector(
-        [restaurant.name, *(item.name for item in available_items)]
-    )
+    names = [restaurant.name, *(item.name for item in available_items)]
+    restaurant.search_vector = build_search_vector(names)
+    restaurant.pair_vector = build_pair_vector(names)

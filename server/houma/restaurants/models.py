@@ -52,6 +52,8 @@ class Restaurant(Base):
             postgresql_where=LISTED_CONDITION,
         ),
         Index(None, "search_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+        Index(None, "pair_vector", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+        Index(None, "zone_id", "applied_at", "id"),
         Index(None, "name_search_vector", postgresql_using="gin"),
         Index(
             "ix_restaurants_pending",
@@ -70,7 +72,7 @@ class Restaurant(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     position: Mapped[str] = build_position_column("lat", "lng")
-    zone_id: Mapped[UUID | None] = mapped_column(ForeignKey("zones.id"), index=True)
+    zone_id: Mapped[UUID | None] = mapped_column(ForeignKey("zones.id"))
 
     verification: Mapped[Verification] = mapped_column(default=Verification.PENDING)
     applied_at: Mapped[CreationTime]
@@ -98,6 +100,7 @@ class Restaurant(Base):
     cover_photo_id: Mapped[UUID | None]
     category_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     search_vector: Mapped[str] = mapped_column(TSVECTOR, server_default="", deferred=True)
+    pair_vector: Mapped[str] = mapped_column(TSVECTOR, server_default="", deferred=True)
 
     zone: Mapped[Zone | None] = relationship()
 

@@ -34,7 +34,7 @@ from houma.restaurants.opening import IS_IN_HOURS_CONDITION
 from houma.zones.models import Zone
 
 MAX_DISTANCE_KM = 15
-SEARCH_WINDOW_SIZE = 200
+SEARCH_WINDOW_SIZE = 1000
 
 ORIGIN = func.cube(array([bindparam(axis, type_=Float) for axis in "xyz"]))
 INDEXED_DISTANCE = Restaurant.position.op("<->", return_type=Float)(ORIGIN)
@@ -112,6 +112,11 @@ SELECT_NEAREST = select_page(select_nearest(PAGE_SIZE + 1))
 SELECT_BY_IDS = select_filtered_page(_has_listed_id)
 SEARCH_BY_IDS = select_filtered_page(_has_listed_id, _matches_search)
 SEARCH_EVERYWHERE = select_filtered_page(_matches_search)
+SEARCH_BY_PAIRS = select_filtered_page(
+    Restaurant.pair_vector.bool_op("@@")(cast(bindparam("pair_query"), TSQUERY)),
+    # The function form of `@@` keeps the planner from using the less selective index.
+    func.ts_match_vq(Restaurant.search_vector, SEARCH_QUERY, type_=Boolean),
+)
 SEARCH_NEAREST = select_page(
     _search_window, _search_window.c.search_vector.bool_op("@@")(SEARCH_QUERY)
 )

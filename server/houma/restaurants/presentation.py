@@ -1,7 +1,9 @@
 """Builds the public responses."""
 
+from collections.abc import Mapping
 from datetime import datetime
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import Row
 
@@ -28,24 +30,37 @@ def estimate_delivery(distance_km: float, radius_km: float, prep_min: int) -> De
 
 
 def build_summary(
-    row: Row[*tuple[Any, ...]], matched_dish: MatchedDish | None
+    row: Row[*tuple[Any, ...]], matched_dishes: Mapping[UUID, MatchedDish]
 ) -> RestaurantSummary:
-    delivery_eta = estimate_delivery(row.distance_km, row.radius_km, row.avg_prep_min)
+    # Unpacking a row of `select_page` takes a tenth of the time of reading its attributes.
+    (
+        restaurant_id,
+        name,
+        category_names,
+        photo_id,
+        pickup_enabled,
+        min_order_mad,
+        avg_prep_min,
+        distance_km,
+        delivery_fee_mad,
+        radius_km,
+    ) = row
+    delivery_eta = estimate_delivery(distance_km, radius_km, avg_prep_min)
     return RestaurantSummary(
-        id=row.id,
-        name=row.name,
-        category_names=row.category_names,
-        thumbnail_url=build_photo_url(row.cover_photo_id, PhotoVariant.THUMBNAIL),
-        cover_url=build_photo_url(row.cover_photo_id, PhotoVariant.COVER),
-        delivery_fee_mad=row.delivery_fee_mad,
-        pickup_enabled=row.pickup_enabled,
-        min_order_mad=row.min_order_mad,
-        avg_prep_min=row.avg_prep_min,
+        id=restaurant_id,
+        name=name,
+        category_names=category_names,
+        thumbnail_url=build_photo_url(photo_id, PhotoVariant.THUMBNAIL),
+        cover_url=build_photo_url(photo_id, PhotoVariant.COVER),
+        delivery_fee_mad=delivery_fee_mad,
+        pickup_enabled=pickup_enabled,
+        min_order_mad=min_order_mad,
+        avg_prep_min=avg_prep_min,
         delivery_eta=delivery_eta,
-        distance_km=round(row.distance_km, DISTANCE_DECIMALS),
-        is_nearby=row.distance_km <= NEARBY_DISTANCE_KM,
+        distance_km=round(distance_km, DISTANCE_DECIMALS),
+        is_nearby=distance_km <= NEARBY_DISTANCE_KM,
         delivery_available=delivery_eta is not None,
-        matched_dish=matched_dish,
+        matched_dish=matched_dishes.get(restaurant_id),
     )
 
 

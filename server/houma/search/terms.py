@@ -4,6 +4,7 @@ import re
 import unicodedata
 from collections import defaultdict
 from collections.abc import Sequence
+from typing import NamedTuple
 
 from houma.search.synonyms import SYNONYM_GROUPS
 
@@ -39,13 +40,17 @@ def strip_article(word: str) -> str:
     return word
 
 
+def list_terms(name: str) -> set[str]:
+    # "M'semen" is also typed as one word.
+    words = split_words(f"{name} {APOSTROPHE_PATTERN.sub('', name)}")
+    return {*words, *map(strip_article, words)}
+
+
 def build_search_vector(names: Sequence[str]) -> str:
     """Give the words of each name one shared position, which `<0>` in a query requires."""
     positions_by_term: dict[str, list[str]] = defaultdict(list)
     for position, name in enumerate(names, start=1):
-        # "M'semen" is also typed as one word.
-        words = split_words(f"{name} {APOSTROPHE_PATTERN.sub('', name)}")
-        for term in {*words, *map(strip_article, words)}:
+        for term in list_terms(name):
             positions_by_term[term].append(str(position))
     return " ".join(
         f"'{term}':{','.join(positions)}" for term, positions in positions_by_term.items()
@@ -55,19 +60,36 @@ def build_search_vector(names: Sequence[str]) -> str:
 FOLDED_SYNONYM_GROUPS = [split_words(group) for group in SYNONYM_GROUPS]
 
 
-def build_word_query(word: str) -> str:
+class QueryWord(NamedTuple):
+    """Matches a term that starts with one of `prefixes` or equals one of `synonyms`."""
+
+    prefixes: list[str]
+    synonyms: list[str]
+
+
+def expand_word(word: str) -> QueryWord:
     stem = strip_article(word)
     is_long = len(stem) >= MIN_SYNONYM_PREFIX_LENGTH
     singular = stem.removesuffix("s") if len(stem) >= MIN_PLURAL_LENGTH else stem
-    alternatives = [f"'{prefix}':*" for prefix in sorted({word, singular})]
+    synonyms = []
     for group in FOLDED_SYNONYM_GROUPS:
         if any(item in (stem, singular) or (is_long and item.startswith(stem)) for item in group):
-            alternatives += [f"'{item}'" for item in group]
+            synonyms += group
+    return QueryWord(sorted({word, singular}), synonyms)
+
+
+def parse_query(text: str) -> list[QueryWord]:
+    words = split_words(text)
+    significant_words = [word for word in words if word not in STOP_WORDS] or words
+    return list(map(expand_word, significant_words[:MAX_QUERY_WORDS]))
+
+
+def build_word_query(word: QueryWord) -> str:
+    alternatives = [f"'{prefix}':*" for prefix in word.prefixes]
+    alternatives += [f"'{synonym}'" for synonym in word.synonyms]
     return f"({' | '.join(alternatives)})"
 
 
 def build_search_query(text: str) -> str | None:
     """Match names in which each word of `text` starts a word. Return None if it has no word."""
-    words = split_words(text)
-    significant_words = [word for word in words if word not in STOP_WORDS] or words
-    return " <0> ".join(map(build_word_query, significant_words[:MAX_QUERY_WORDS])) or None
+    return " <0> ".join(map(build_word_query, parse_query(text))) or None

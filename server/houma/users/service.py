@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from houma.errors import NotFoundError
@@ -10,6 +10,13 @@ from houma.realtime.outbox import queue_event
 from houma.users.models import Language, Role, User
 from houma.users.schemas import UserUpdate
 
+# FOR NO KEY UPDATE lets other transactions insert rows that reference the user.
+LOCK_USER = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 TEST_PUSH_TRANSLATIONS = {
     Language.FRENCH: PushText("Alerte de test", "Vos alertes Houma fonctionnent."),
     Language.ARABIC: PushText("تنبيه تجريبي", "تنبيهات حومة تعمل بشكل جيد."),
@@ -25,8 +32,7 @@ def get_user_or_raise(session: Session, user_id: UUID) -> User:
 
 
 def lock_user_or_raise(session: Session, user_id: UUID) -> User:
-    # FOR NO KEY UPDATE lets other transactions insert rows that reference the user.
-    user = session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+    user = session.scalar(LOCK_USER, {"user_id": user_id})
     if user is None:
         raise NotFoundError("user", user_id)
     return user
