@@ -12,6 +12,8 @@ const MIN_MAP_HEIGHT = '40%';
 const STREET_SPAN_KM = 0.5;
 /** Leaves a margin around the circle. */
 const SPAN_TO_RADIUS_RATIO = 3;
+/** The zoom holds within a step, so that the circle visibly grows with its radius. */
+const ZOOM_STEP_KM = 3;
 
 type PinPickerProps = {
   /** Only this component moves the pin: remount it to start from another `value`. */
@@ -28,7 +30,10 @@ export function PinPicker({ value, onChange, onBack, hint, radiusKm }: PinPicker
   const { t } = useTranslation('location');
   const { DeliveryMap } = useServices();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const spanKm = radiusKm === undefined ? STREET_SPAN_KM : radiusKm * SPAN_TO_RADIUS_RATIO;
+  const spanKm =
+    radiusKm === undefined
+      ? STREET_SPAN_KM
+      : Math.ceil(radiusKm / ZOOM_STEP_KM) * ZOOM_STEP_KM * SPAN_TO_RADIUS_RATIO;
   // The camera does not follow `value`, because that would reset the user's zoom after each pan.
   const [camera, setCamera] = useState({ coordinate: value, spanKm, revision: 0 });
 

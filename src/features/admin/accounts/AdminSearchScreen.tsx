@@ -71,14 +71,13 @@ function SearchResults({ searchText }: { searchText: string }) {
 export function AdminSearchScreen({ navigation }: ScreenProps<'AdminSearch'>) {
   const { t } = useTranslation('admin');
   const [typedText, setTypedText] = useState('');
-  const searchText = useDebouncedValue(
-    typedText.trim().slice(0, MAX_QUERY_LENGTH),
-    SEARCH_DEBOUNCE_MS,
-  );
+  const searchText = useDebouncedValue(typedText.trim(), SEARCH_DEBOUNCE_MS);
   return (
     <Screen>
       <ScreenHeader title={t('search.title')} onBack={navigation.goBack}>
         <SearchField
+          autoFocus
+          maxLength={MAX_QUERY_LENGTH}
           value={typedText}
           onChangeText={setTypedText}
           placeholder={t('search.placeholder')}

@@ -6,7 +6,6 @@ import { Banner, Card, IconText, ListCard, ListRow, Row, SectionHeader } from '.
 import { isolateText } from '../../../i18n';
 import { useAppNavigation } from '../../../lib/navigation';
 import { CallButton } from '../../orders/CallButton';
-import { OrderStatusBadge } from '../../orders/OrderStatusBadge';
 import { ActionRow } from '../actions/ActionRow';
 import type { OpenAction } from '../actions/adminActions';
 import { useAdminOrder } from '../orders/useAdminOrder';
@@ -22,8 +21,9 @@ function ActiveOrderRow({ orderId }: { orderId: string }) {
     <ListRow
       icon="receipt-text-outline"
       title={order ? t('orders:title', { number: order.number }) : t('orders.order')}
-      subtitle={order?.restaurant.name}
-      end={order && <OrderStatusBadge status={order.status} isInline />}
+      subtitle={
+        order && `${t(`orders:status.${order.status}`)} · ${isolateText(order.restaurant.name)}`
+      }
       onPress={() => navigation.push('AdminOrder', { orderId })}
     />
   );

@@ -73,7 +73,7 @@ function AuditEntryCard({ entry }: { entry: AuditEntryRead }) {
     amountMad === null ? null : format.shortMoney(amountMad),
   ]
     .flatMap(text => (text ? [isolateText(text)] : []))
-    .join(' · ');
+    .join('\n');
 
   return (
     <Card padding="md" onPress={openSubject}>
