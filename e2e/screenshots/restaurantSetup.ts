@@ -35,7 +35,7 @@ test('menu editor', async ({ openPhone, t }) => {
   await capture(page, 'menu-editor-sort');
   await pressButton(t('common:actions.save'));
 
-  await page.getByRole('button', { name: /^Tajine de poulet au citron/ }).click();
+  await page.getByRole('button', { name: /Tajine de poulet au citron.* 55/ }).click();
   await capture(page, 'menu-item');
   await pressButton(t('menuEditor:option.add'));
   await capture(page, 'menu-item-option');

@@ -20,12 +20,7 @@ type EditorItemRowProps = {
   onAvailabilityChange: (itemId: string, available: boolean) => void;
 };
 
-export const EditorItemRow = memo(function EditorItemRow({
-  item,
-  isAvailable,
-  onAvailabilityChange,
-  ...segmentProps
-}: EditorItemRowProps) {
+function ItemRow({ item, isAvailable, onAvailabilityChange, ...segmentProps }: EditorItemRowProps) {
   const { t } = useTranslation('menuEditor');
   const navigation = useAppNavigation();
   const format = useFormat();
@@ -74,7 +69,9 @@ export const EditorItemRow = memo(function EditorItemRow({
       />
     </CardSegment>
   );
-});
+}
+
+export const EditorItemRow = memo(ItemRow);
 
 const styles = StyleSheet.create({
   photoSlot: {

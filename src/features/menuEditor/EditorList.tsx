@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,6 +28,7 @@ export function EditorList({
   const { t } = useTranslation('menuEditor');
   const navigation = useAppNavigation();
   const rows = useMemo(() => buildEditorRows(categories, searchText), [categories, searchText]);
+  const listRef = useRef<FlashListRef<EditorRow>>(null);
   const pendingAvailability = usePendingAvailability();
   const { mutateAsync } = useSetAvailability(restaurantId);
   // The callbacks of `mutate` would report only the last of several quick presses.
@@ -36,6 +37,10 @@ export function EditorList({
       void mutateAsync({ itemId, available }).catch(showErrorToast),
     [mutateAsync],
   );
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
 
   function renderRow({ item: row }: { item: EditorRow }) {
     if (row.type === 'item') {
@@ -78,6 +83,7 @@ export function EditorList({
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}

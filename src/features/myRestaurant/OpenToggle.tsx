@@ -8,7 +8,8 @@ import { useUpdateRestaurantSettings } from './myRestaurantQueries';
 export function OpenToggle({ restaurant }: { restaurant: ManagedRestaurant }) {
   const { t } = useTranslation('board');
   const update = useUpdateRestaurantSettings(restaurant.id);
-  const isOpen = update.isPending ? update.variables.isOpen === true : restaurant.isOpen;
+  const isSwitchedOn = update.isPending ? update.variables.isOpen === true : restaurant.isOpen;
+  const isOpen = isSwitchedOn && !restaurant.isSuspended;
   return (
     <Row gap="md">
       <Text variant="label" color={isOpen ? 'success' : 'textSecondary'}>
@@ -16,6 +17,7 @@ export function OpenToggle({ restaurant }: { restaurant: ManagedRestaurant }) {
       </Text>
       <Switch
         value={isOpen}
+        isDisabled={restaurant.isSuspended}
         accessibilityLabel={t('toggle.label')}
         onChange={value => update.mutate({ isOpen: value }, { onError: showErrorToast })}
       />

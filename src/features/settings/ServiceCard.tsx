@@ -15,12 +15,14 @@ type SettingSwitchRowProps = ComponentProps<typeof ListRow> & {
 function SettingSwitchRow({ restaurant, setting, ...rowProps }: SettingSwitchRowProps) {
   const update = useUpdateRestaurantSettings(restaurant.id);
   const value = update.isPending ? update.variables[setting] === true : restaurant[setting];
+  const isDisabled = setting === 'isOpen' && restaurant.isSuspended;
   return (
     <ListRow
       {...rowProps}
       end={
         <Switch
-          value={value}
+          value={value && !isDisabled}
+          isDisabled={isDisabled}
           accessibilityLabel={rowProps.title}
           onChange={isOn => update.mutate({ [setting]: isOn }, { onError: showErrorToast })}
         />
