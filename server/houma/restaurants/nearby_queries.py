@@ -34,13 +34,14 @@ from houma.restaurants.opening import IS_IN_HOURS_CONDITION
 from houma.zones.models import Zone
 
 MAX_DISTANCE_KM = 15
-SEARCH_WINDOW_SIZE = 1000
+SEARCH_WINDOW_SIZE = 200
 
 ORIGIN = func.cube(array([bindparam(axis, type_=Float) for axis in "xyz"]))
 INDEXED_DISTANCE = Restaurant.position.op("<->", return_type=Float)(ORIGIN)
 # The same value, in a form that the planner cannot answer with an ordered index scan.
 COMPUTED_DISTANCE = func.cube_distance(Restaurant.position, ORIGIN, type_=Float)
 SEARCH_QUERY = cast(bindparam("search_query"), TSQUERY)
+PAIR_QUERY = cast(bindparam("pair_query"), TSQUERY)
 RESTAURANT_IDS = bindparam("restaurant_ids", type_=ARRAY(Uuid))
 # Constants are inlined because PostgreSQL replans a prepared statement whose limit is a parameter.
 ROW_LIMIT = literal_column(str(PAGE_SIZE + 1), Integer)
@@ -104,7 +105,21 @@ def select_filtered_page(*conditions: ColumnElement[bool]) -> Select[*tuple[Any,
     return select_page(select_candidates(COMPUTED_DISTANCE).where(*conditions).subquery())
 
 
-_search_window = select_nearest(SEARCH_WINDOW_SIZE)
+def select_matching_page(sorted_candidates: Subquery) -> Select[*tuple[Any, ...]]:
+    """Read the search vectors of the nearest candidates only, until the page is full."""
+    return select_page(
+        sorted_candidates, sorted_candidates.c.search_vector.bool_op("@@")(SEARCH_QUERY)
+    )
+
+
+_pair_matches = (
+    select_candidates(COMPUTED_DISTANCE)
+    .where(Restaurant.pair_vector.bool_op("@@")(PAIR_QUERY), COMPUTED_DISTANCE <= MAX_DISTANCE_KM)
+    .order_by(COMPUTED_DISTANCE, Restaurant.id)
+    # An offset keeps the planner from applying the outer conditions before the sort.
+    .offset(literal_column("0", Integer))
+    .subquery()
+)
 _matches_search = Restaurant.search_vector.bool_op("@@")(SEARCH_QUERY)
 _has_listed_id = Restaurant.id == any_(RESTAURANT_IDS)
 
@@ -112,14 +127,8 @@ SELECT_NEAREST = select_page(select_nearest(PAGE_SIZE + 1))
 SELECT_BY_IDS = select_filtered_page(_has_listed_id)
 SEARCH_BY_IDS = select_filtered_page(_has_listed_id, _matches_search)
 SEARCH_EVERYWHERE = select_filtered_page(_matches_search)
-SEARCH_BY_PAIRS = select_filtered_page(
-    Restaurant.pair_vector.bool_op("@@")(cast(bindparam("pair_query"), TSQUERY)),
-    # The function form of `@@` keeps the planner from using the less selective index.
-    func.ts_match_vq(Restaurant.search_vector, SEARCH_QUERY, type_=Boolean),
-)
-SEARCH_NEAREST = select_page(
-    _search_window, _search_window.c.search_vector.bool_op("@@")(SEARCH_QUERY)
-)
+SEARCH_BY_PAIRS = select_matching_page(_pair_matches)
+SEARCH_NEAREST = select_matching_page(select_nearest(SEARCH_WINDOW_SIZE))
 
 # The shortest matching name is the closest to what was typed.
 SELECT_MATCHED_DISHES = (
