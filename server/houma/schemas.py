@@ -14,9 +14,12 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+IDEMPOTENCY_KEY_PATTERN = r"^[!-~]{1,128}$"
 MAX_AMOUNT_MAD = 100_000_000
 MAX_NAME_LENGTH = 80
 MAX_NOTE_LENGTH = 200
+CENTIME = Decimal("0.01")
+MIN_NONZERO_DEGREES = 1e-12
 
 
 class ApiModel(BaseModel):
@@ -35,6 +38,16 @@ def reject_nul_character(text: str) -> str:
     return text
 
 
+def flush_to_zero(degrees: float) -> float:
+    """PostgreSQL raises an underflow error in the trigonometry of a value such as 5e-324."""
+    return degrees if abs(degrees) >= MIN_NONZERO_DEGREES else 0.0
+
+
+def quantize_amount(amount: Decimal) -> Decimal:
+    """Fix the exponent: 0e-999999 has no decimals, yet overflows PostgreSQL's numeric format."""
+    return amount.quantize(CENTIME)
+
+
 # PostgreSQL cannot store U+0000, so every string in a request is one of these types.
 Name = Annotated[
     str,
@@ -46,20 +59,31 @@ Note = Annotated[
     StringConstraints(strip_whitespace=True, max_length=MAX_NOTE_LENGTH),
     AfterValidator(reject_nul_character),
 ]
+SearchText = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH),
+    AfterValidator(reject_nul_character),
+]
 
-Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
-Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
+Latitude = Annotated[
+    float, Field(ge=-90, le=90, allow_inf_nan=False), AfterValidator(flush_to_zero)
+]
+Longitude = Annotated[
+    float, Field(ge=-180, le=180, allow_inf_nan=False), AfterValidator(flush_to_zero)
+]
 
 # Dirhams: Decimal in Python, a number with at most 2 decimals in JSON.
 SignedAmount = Annotated[
     Decimal,
     Field(ge=-MAX_AMOUNT_MAD, le=MAX_AMOUNT_MAD, decimal_places=2),
+    AfterValidator(quantize_amount),
     PlainSerializer(float, when_used="json"),
     WithJsonSchema({"type": "number"}),
 ]
 Amount = Annotated[
     Decimal,
     Field(ge=0, le=MAX_AMOUNT_MAD, decimal_places=2),
+    AfterValidator(quantize_amount),
     PlainSerializer(float, when_used="json"),
     WithJsonSchema({"type": "number", "minimum": 0}),
 ]

@@ -22,4 +22,5 @@ class Address(Base):
     details: Mapped[str] = mapped_column(default="")
     instructions: Mapped[str] = mapped_column(default="")
     is_default: Mapped[bool] = mapped_column(default=False)
+    idempotency_key: Mapped[str | None]
     created_at: Mapped[CreationTime]

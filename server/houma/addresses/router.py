@@ -1,14 +1,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Header, Path
 
 from houma.addresses import service
 from houma.addresses.schemas import AddressCreate, AddressRead, AddressUpdate
 from houma.auth.dependencies import CurrentUser
 from houma.runtime import AppRuntime
+from houma.schemas import IDEMPOTENCY_KEY_PATTERN
 
 AddressId = Annotated[UUID, Path(alias="addressId")]
+AddressKey = Annotated[str | None, Header(alias="Idempotency-Key", pattern=IDEMPOTENCY_KEY_PATTERN)]
 
 router = APIRouter(prefix="/addresses", tags=["addresses"])
 
@@ -21,9 +23,13 @@ def list_addresses(runtime: AppRuntime, user: CurrentUser) -> list[AddressRead]:
 
 
 @router.post("", status_code=201)
-def create_address(runtime: AppRuntime, user: CurrentUser, body: AddressCreate) -> AddressRead:
+def create_address(
+    runtime: AppRuntime, user: CurrentUser, body: AddressCreate, idempotency_key: AddressKey = None
+) -> AddressRead:
+    """A repeated Idempotency-Key updates the address that it created."""
     with runtime.begin_transaction() as session:
-        return AddressRead.model_validate(service.create_address(session, user.id, body))
+        address = service.create_address(session, user.id, body, idempotency_key)
+        return AddressRead.model_validate(address)
 
 
 @router.get("/{addressId}")

@@ -37,16 +37,34 @@ def set_default_address(session: Session, address: Address) -> None:
     address.is_default = True
 
 
-def create_address(session: Session, user_id: UUID, body: AddressCreate) -> Address:
+def apply_address_fields(
+    session: Session, address: Address, body: AddressCreate | AddressUpdate
+) -> None:
+    changes = body.model_dump(by_alias=False, exclude_none=True, exclude={"is_default"})
+    for name, value in changes.items():
+        setattr(address, name, value)
+    if body.is_default:
+        set_default_address(session, address)
+
+
+def create_address(
+    session: Session, user_id: UUID, body: AddressCreate, idempotency_key: str | None
+) -> Address:
     lock_user_or_raise(session, user_id)
-    address_count = len(list_addresses(session, user_id))
-    if address_count >= MAX_ADDRESS_COUNT:
+    addresses = list_addresses(session, user_id)
+    for address in addresses:
+        if idempotency_key is not None and address.idempotency_key == idempotency_key:
+            # The form stays editable after a lost response, so the retry's fields win.
+            apply_address_fields(session, address, body)
+            return address
+    if len(addresses) >= MAX_ADDRESS_COUNT:
         message = f"a user has at most {MAX_ADDRESS_COUNT} addresses"
         raise ApiError(ErrorCode.ADDRESS_LIMIT_REACHED, message)
-    address = Address(user_id=user_id, **body.model_dump(by_alias=False, exclude={"is_default"}))
+    fields = body.model_dump(by_alias=False, exclude={"is_default"})
+    address = Address(user_id=user_id, idempotency_key=idempotency_key, **fields)
     session.add(address)
     session.flush()
-    if body.is_default or address_count == 0:
+    if body.is_default or not addresses:
         set_default_address(session, address)
     return address
 
@@ -56,11 +74,7 @@ def update_address(
 ) -> Address:
     lock_user_or_raise(session, user_id)
     address = get_address_or_raise(session, user_id, address_id)
-    changes = body.model_dump(by_alias=False, exclude_none=True, exclude={"is_default"})
-    for name, value in changes.items():
-        setattr(address, name, value)
-    if body.is_default:
-        set_default_address(session, address)
+    apply_address_fields(session, address, body)
     return address
 
 

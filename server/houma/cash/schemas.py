@@ -8,9 +8,9 @@ from pydantic import Field
 
 from houma.cash.models import PaymentKind
 from houma.pagination import Page
-from houma.schemas import Amount, ApiModel, SignedAmount
+from houma.schemas import IDEMPOTENCY_KEY_PATTERN, Amount, ApiModel, SignedAmount
 
-PaymentKey = Annotated[str, Header(alias="Idempotency-Key", pattern=r"^[!-~]{1,100}$")]
+PaymentKey = Annotated[str, Header(alias="Idempotency-Key", pattern=IDEMPOTENCY_KEY_PATTERN)]
 
 
 class CashTotals(ApiModel):

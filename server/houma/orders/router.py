@@ -13,9 +13,8 @@ from houma.orders.schemas import OrderList, OrderListState, OrderLookup, OrderPa
 from houma.orders.views import build_order_read
 from houma.pagination import CursorParameter
 from houma.runtime import AppRuntime
+from houma.schemas import IDEMPOTENCY_KEY_PATTERN
 from houma.users.models import Role
-
-IDEMPOTENCY_KEY_PATTERN = r"^[!-~]{1,128}$"
 
 router = APIRouter(tags=["orders"])
 

@@ -8,8 +8,9 @@ from tests.factories import create_address, create_user
 ADDRESS = {"label": "Maison", "text": "Maârif, Casablanca", "lat": 33.585, "lng": -7.633}
 
 
-def add_address(client, user, **fields):
-    return client.post("/addresses", json=ADDRESS | fields, headers=user.headers)
+def add_address(client, user, key=None, **fields):
+    headers = user.headers | ({"Idempotency-Key": key} if key else {})
+    return client.post("/addresses", json=ADDRESS | fields, headers=headers)
 
 
 def list_defaults(client, user):
@@ -82,6 +83,22 @@ def test_concurrent_defaults_leave_one(client, customer):
         list(pool.map(lambda _: add_address(client, customer, isDefault=True), range(4)))
 
     assert [is_set for _, is_set in list_defaults(client, customer)] == [True, False, False, False]
+
+
+def test_repeated_key_updates_the_address_that_it_created(client, customer):
+    add_address(client, customer, key="form-1")
+
+    add_address(client, customer, key="form-1", label="Travail")
+
+    assert list_defaults(client, customer) == [("Travail", True)]
+
+
+def test_key_of_another_user_creates_an_address(client, customer):
+    other_address = add_address(client, create_user(), key="form-1").json()
+
+    address = add_address(client, customer, key="form-1").json()
+
+    assert address["id"] != other_address["id"]
 
 
 def test_address_count_is_bounded(client, customer):
