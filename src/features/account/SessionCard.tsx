@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, ListCard, ListRow } from '../../components';
+import { Banner, ConfirmSheet, ListCard, ListRow } from '../../components';
+import { useCourier } from '../courier/courierState';
 import { useSignOut } from './accountMutations';
 import { DeletionSheet } from './DeletionSheet';
 
 export function SessionCard() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'courier']);
   const signOut = useSignOut();
+  const hasActiveJob = Boolean(useCourier()?.activeOrderId);
   const [openSheet, setOpenSheet] = useState<'signOut' | 'deletion' | null>(null);
   const closeSheet = () => setOpenSheet(null);
   return (
@@ -37,7 +39,11 @@ export function SessionCard() {
         confirmLabel={t('signOut.action')}
         isLoading={signOut.isPending}
         onConfirm={() => signOut.mutate()}
-      />
+      >
+        {hasActiveJob && (
+          <Banner tone="warning" message={t('courier:availability.confirmOffline.message')} />
+        )}
+      </ConfirmSheet>
       <DeletionSheet isOpen={openSheet === 'deletion'} onClose={closeSheet} />
     </>
   );

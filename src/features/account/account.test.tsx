@@ -1,6 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  createCourier,
+  createCourierUser,
+  createId,
   createUser,
   renderScreen,
   renderWithProviders,
@@ -94,6 +97,24 @@ test.each([
   await pressButton('Sign out');
 
   await waitFor(() => expect(services.phone.getState().token).toBeNull());
+});
+
+test('warns a courier about the job, and goes offline before signing out', async () => {
+  const { api, services } = await renderScreen(SessionCard, {
+    user: createCourierUser(),
+    api: {
+      'GET /couriers/me': { courier: createCourier({ activeOrderId: createId() }) },
+      'POST /couriers/me/offline': { courier: createCourier({ online: false }) },
+      'POST /auth/sign-out': null,
+    },
+  });
+
+  await pressButton('Sign out');
+  await screen.findByText(/^Before pickup/);
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(services.phone.getState().token).toBeNull());
+  expect(api.getRequests('POST /couriers/me/offline')).toHaveLength(1);
 });
 
 test('signs out after deleting the account', async () => {

@@ -4,6 +4,7 @@ import type { ApiError } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
 import {
   deleteCurrentUser,
+  setCourierOffline,
   signOutUser,
   updateCurrentUser,
   type UserRead,
@@ -11,6 +12,7 @@ import {
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
+import { useCourier } from '../courier/courierState';
 import { END_SESSION_MUTATION_KEY, endSession } from '../session/sessionLifecycle';
 import { setUser } from '../session/sessionStore';
 
@@ -27,9 +29,20 @@ export function useUpdateName(): UseMutationResult<UserRead, ApiError, string> {
 export function useSignOut(): UseMutationResult<void, ApiError, void> {
   const services = useServices();
   const queryClient = useQueryClient();
+  const isOnlineCourier = useCourier()?.online;
   return useMutation({
     mutationKey: END_SESSION_MUTATION_KEY,
-    mutationFn: () => callApi(signOutUser({ timeout: SIGN_OUT_TIMEOUT_MS })),
+    async mutationFn() {
+      const options = { timeout: SIGN_OUT_TIMEOUT_MS };
+      try {
+        // Otherwise the server keeps the position, and makes offers that nobody answers.
+        if (isOnlineCourier) {
+          await callApi(setCourierOffline(options));
+        }
+      } finally {
+        await callApi(signOutUser(options));
+      }
+    },
     onSettled: () => endSession(services, queryClient),
   });
 }
