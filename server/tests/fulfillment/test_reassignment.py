@@ -9,6 +9,7 @@ from tests.order_steps import (
     build_ping,
     get_minutes_until,
     get_offer,
+    get_order,
     post_action,
     post_pings,
     read_json,
@@ -70,3 +71,30 @@ def test_extension_moves_the_eta_and_the_dispatch_time(client, clock, restaurant
     assert get_offer(client, courier) is None
     clock.shift(1)
     assert assign_courier(client, courier)["id"] == order["id"]
+
+
+def test_order_released_by_the_only_courier_alerts_the_restaurant(
+    client, clock, restaurant, courier, order
+):
+    advance_order(client, order, restaurant, "ready", courier=courier)
+    post_action(client, courier, order, "release")
+
+    clock.shift(60)
+    run_dispatch(client)
+
+    allowed_actions = get_order(client, restaurant.owner, order)["allowedActions"]
+    assert set(allowed_actions) == {"use_own_driver", "wait_for_courier", "cancel"}
+
+
+def test_later_round_skips_the_courier_who_released_the_order(
+    client, clock, restaurant, courier, order
+):
+    advance_order(client, order, restaurant, "ready", courier=courier)
+    post_action(client, courier, order, "release")
+    clock.shift(60)
+    run_dispatch(client)
+    farther_courier = create_courier(distance_km=3)
+
+    clock.shift(120)
+
+    assert assign_courier(client, farther_courier)["id"] == order["id"]
