@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { OrderRead } from '../../api/generated';
 import {
   AmountRow,
+  Banner,
   Button,
   Card,
   Divider,
@@ -63,6 +64,9 @@ function CancelledSummary({ order }: { order: OrderRead }) {
         message={t(wasPickedUp ? 'cancelled.afterPickup' : 'cancelled.beforePickup')}
       />
       <OrderReasonBanner order={order} />
+      {order.dispatch === 'platform' && (
+        <Banner icon="cash-refund" message={t('cancelled.nothingOwed')} />
+      )}
     </>
   );
 }

@@ -115,6 +115,7 @@ test('reports a failed delivery with its reason', async () => {
   await pressButton('Cancel the order');
 
   expect(await screen.findByText('Order cancelled')).toBeOnTheScreen();
+  expect(screen.getByText(/the restaurant refunds you/)).toBeOnTheScreen();
   expect(api.getRequests(STATUS_ROUTE)).toMatchObject([
     { body: { status: 'cancelled', reasonCode: 'customer_absent' } },
   ]);

@@ -78,7 +78,8 @@ export const delivery: Catalog<'delivery'> = {
   cancelled: {
     title: 'أُلغي الطلب',
     beforePickup: 'لم يعد عليك استلامه.',
-    afterPickup: 'أعده إلى المطعم. لا تدين له بشيء عن هذا الطلب.',
+    afterPickup: 'أعده إلى المطعم.',
+    nothingOwed: 'لا تدين بشيء عن هذا الطلب. إن كنت قد دفعت ثمنه، فسيردّه لك المطعم.',
   },
   reassigned: {
     title: 'لم تعد هذه التوصيلة مسندة إليك',

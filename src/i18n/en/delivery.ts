@@ -78,7 +78,9 @@ export const delivery: Catalog<'delivery'> = {
   cancelled: {
     title: 'Order cancelled',
     beforePickup: 'You no longer need to pick it up.',
-    afterPickup: 'Take it back to the restaurant. You owe nothing for this order.',
+    afterPickup: 'Take it back to the restaurant.',
+    nothingOwed:
+      'You owe nothing for this order. If you have already paid for it, the restaurant refunds you.',
   },
   reassigned: {
     title: 'This delivery is no longer yours',

@@ -76,7 +76,9 @@ export const delivery = {
   cancelled: {
     title: 'Commande annulée',
     beforePickup: 'Vous n’avez plus à la récupérer.',
-    afterPickup: 'Rapportez-la au restaurant. Vous ne lui devez rien pour cette commande.',
+    afterPickup: 'Rapportez-la au restaurant.',
+    nothingOwed:
+      'Vous ne devez rien pour cette commande. Si vous l’avez déjà payée, le restaurant vous rembourse.',
   },
   reassigned: {
     title: 'Cette livraison ne vous est plus confiée',
