@@ -31,8 +31,7 @@ export function StatusBanner({ courier }: { courier: CourierRead }) {
   if (courier.isSuspended) {
     return <Banner tone="warning" message={t('availability.suspendedDuringDelivery')} />;
   }
-  // `suspended` remains the reason after the administrator has restored the courier.
-  if (!isOnline && offlineReason !== null) {
+  if (offlineReason === 'offers_expired' || offlineReason === 'position_stale') {
     return <Banner tone="warning" message={t(`availability.offlineReasons.${offlineReason}`)} />;
   }
   if (isOnline && !notifier.supportsForegroundService) {

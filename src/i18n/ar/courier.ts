@@ -65,7 +65,6 @@ export const courier: Catalog<'courier'> = {
     offlineReasons: {
       offers_expired: 'لم تردّ على عرضين متتاليين. فعّل الاستقبال من جديد حين تكون جاهزاً.',
       position_stale: 'مرّت أكثر من ساعتين على آخر تحديث لموقعك. فعّل الاستقبال من جديد لتحديثه.',
-      suspended: 'رُفع الإيقاف عن حسابك. يمكنك تفعيل الاستقبال من جديد.',
     },
     suspendedDuringDelivery: 'حسابك موقوف. أكمل هذه التوصيلة، ولن تصلك أخرى.',
     updatePosition: 'تحديث موقعي',

@@ -65,7 +65,6 @@ export const courier: Catalog<'courier'> = {
     offlineReasons: {
       offers_expired: 'Two offers in a row went unanswered. Go online again when you are ready.',
       position_stale: 'Your position was more than 2 hours old. Go online again to update it.',
-      suspended: 'Your suspension has been lifted. You can go online again.',
     },
     suspendedDuringDelivery:
       'Your account is suspended. Finish this job: you will not receive another.',

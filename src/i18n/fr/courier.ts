@@ -67,7 +67,6 @@ export const courier = {
         'Deux courses de suite sont restées sans réponse. Repassez en ligne quand vous le souhaitez.',
       position_stale:
         'Votre position datait de plus de 2 heures. Repassez en ligne pour l’actualiser.',
-      suspended: 'Votre suspension est levée. Vous pouvez repasser en ligne.',
     },
     suspendedDuringDelivery:
       'Votre compte est suspendu. Terminez cette course\u00A0: vous n’en recevrez pas d’autre.',
