@@ -2,6 +2,7 @@ export { Icon, type IconName } from './base/Icon';
 export { IconCircle } from './base/IconCircle';
 export { IconText } from './base/IconText';
 export { joinLabels } from './base/joinLabels';
+export { SlideIn } from './base/SlideIn';
 export { Text } from './base/Text';
 export { Touchable } from './base/Touchable';
 export { Avatar } from './brand/Avatar';

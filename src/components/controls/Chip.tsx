@@ -1,10 +1,12 @@
 import { createContext, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { colors, radius, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { SELECTION_TRANSITION } from './selectionTransition';
 
 const IsInGroupContext = createContext(false);
 
@@ -28,12 +30,19 @@ export function Chip({ label, isSelected, onPress, icon, role = 'radio' }: ChipP
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isInGroup && styles.grouped, isSelected && styles.selected]}>
+      <Animated.View
+        style={[
+          styles.chip,
+          isInGroup && styles.grouped,
+          isSelected && styles.selected,
+          SELECTION_TRANSITION,
+        ]}
+      >
         {icon && <Icon name={icon} size={18} color={foreground} />}
         <Text variant="label" weight={isSelected ? 'semiBold' : 'medium'} color={foreground}>
           {label}
         </Text>
-      </View>
+      </Animated.View>
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { Children, type ComponentRef, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useDirection } from '../../i18n';
 import { spacing } from '../../theme';
@@ -13,6 +14,7 @@ type ChipRowProps = {
 /** Any number of chips on one scrolling line, with the screen margin at both ends. */
 export function ChipRow({ children, centeredIndex = 0 }: ChipRowProps) {
   const direction = useDirection();
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasScrolled = useRef(false);
   const [rowWidth, setRowWidth] = useState(0);
@@ -22,10 +24,10 @@ export function ChipRow({ children, centeredIndex = 0 }: ChipRowProps) {
   useEffect(() => {
     if (chipCenter !== undefined && rowWidth > 0) {
       const x = Math.max(0, chipCenter - rowWidth / 2);
-      scrollView.current?.scrollTo({ x, animated: hasScrolled.current });
+      scrollView.current?.scrollTo({ x, animated: hasScrolled.current && !isMotionReduced });
       hasScrolled.current = true;
     }
-  }, [chipCenter, rowWidth]);
+  }, [chipCenter, rowWidth, isMotionReduced]);
 
   return (
     <ScrollView

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { colors, radius, shadows, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { SELECTION_TRANSITION } from './selectionTransition';
 
 type SegmentedControlProps<Value> = {
   options: readonly { value: Value; label: string; icon?: IconName }[];
@@ -30,7 +32,9 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.thumb]}>
+            <Animated.View
+              style={[styles.segment, isSelected && styles.thumb, SELECTION_TRANSITION]}
+            >
               {option.icon && <Icon name={option.icon} color={foreground} />}
               <Text
                 variant="label"
@@ -41,7 +45,7 @@ export function SegmentedControl<Value extends string>({
               >
                 {option.label}
               </Text>
-            </View>
+            </Animated.View>
           </Touchable>
         );
       })}
@@ -60,6 +64,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.full,
+    backgroundColor: colors.divider,
   },
   thumb: { backgroundColor: colors.surface, boxShadow: shadows.card },
   label: { flexShrink: 1 },

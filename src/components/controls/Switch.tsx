@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useDirection } from '../../i18n';
 import { colors, durationsMs, opacities, radius, sizes } from '../../theme';
 import { Touchable } from '../base/Touchable';
+import { SELECTION_TRANSITION } from './selectionTransition';
 
 const THUMB_TRAVEL = 20;
+const THUMB_TIMING = { duration: durationsMs.toggle, easing: Easing.out(Easing.ease) };
 
 type SwitchProps = {
   value: boolean;
@@ -18,7 +20,7 @@ type SwitchProps = {
 export function Switch({ value, onChange, accessibilityLabel, isDisabled = false }: SwitchProps) {
   const travel = useDirection() === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? travel : 0, { duration: durationsMs.toggle }) }],
+    transform: [{ translateX: withTiming(value ? travel : 0, THUMB_TIMING) }],
   }));
 
   return (
@@ -30,9 +32,16 @@ export function Switch({ value, onChange, accessibilityLabel, isDisabled = false
       onPress={() => onChange(!value)}
       style={styles.target}
     >
-      <View style={[styles.track, value && styles.checked, isDisabled && styles.disabled]}>
+      <Animated.View
+        style={[
+          styles.track,
+          value && styles.checked,
+          isDisabled && styles.disabled,
+          SELECTION_TRANSITION,
+        ]}
+      >
         <Animated.View style={[styles.thumb, thumbStyle]} />
-      </View>
+      </Animated.View>
     </Touchable>
   );
 }

@@ -1,5 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import FlashMessage, { type MessageComponentProps, showMessage } from 'react-native-flash-message';
+import FlashMessage, {
+  FlashMessageTransition,
+  type MessageComponentProps,
+  showMessage,
+} from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, shadows, spacing } from '../../theme';
@@ -26,11 +31,16 @@ function Toast({ message: { message, type } }: MessageComponentProps) {
 }
 
 export function ToastHost() {
+  const isMotionReduced = useReducedMotion();
   return (
     <FlashMessage
       position="top"
       duration={TOAST_DURATION_MS}
       animationDuration={durationsMs.enter}
+      // The library's 'center' transition is a fade without movement.
+      transitionConfig={progress =>
+        FlashMessageTransition(progress, isMotionReduced ? 'center' : 'top')
+      }
       MessageComponent={Toast}
     />
   );

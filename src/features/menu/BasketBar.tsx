@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ScreenFooter } from '../../components';
+import { Button, ScreenFooter, SlideIn } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
 import { useFormat } from '../../lib/useFormat';
 import { countItems } from '../basket/basket';
@@ -17,13 +17,15 @@ export function BasketBar({ restaurantId }: { restaurantId: string }) {
     return null;
   }
   return (
-    <ScreenFooter>
-      <Button
-        label={t('view')}
-        count={countItems(basket.lines)}
-        amount={format.money(calculateBasketPrices(basket).subtotalMad)}
-        onPress={() => navigation.navigate('BasketDetails', undefined, { pop: true })}
-      />
-    </ScreenFooter>
+    <SlideIn>
+      <ScreenFooter>
+        <Button
+          label={t('view')}
+          count={countItems(basket.lines)}
+          amount={format.money(calculateBasketPrices(basket).subtotalMad)}
+          onPress={() => navigation.navigate('BasketDetails', undefined, { pop: true })}
+        />
+      </ScreenFooter>
+    </SlideIn>
   );
 }

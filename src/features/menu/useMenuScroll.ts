@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MenuRow } from './menuRows';
 
@@ -37,6 +38,7 @@ export function useMenuScroll({
   chipsHeight,
 }: MenuLayout): MenuScroll {
   const listRef = useRef<FlashListRef<MenuRow>>(null);
+  const isMotionReduced = useReducedMotion();
   const jumpTimeMs = useRef(-Infinity);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isNameHidden, setIsNameHidden] = useState(false);
@@ -81,7 +83,7 @@ export function useMenuScroll({
     areChipsPinned,
     activeCategoryId: activeCategoryId ?? rows[0]?.id,
     handleScroll,
-    scrollToCategory: categoryId => scrollToRow(categoryId, true),
+    scrollToCategory: categoryId => scrollToRow(categoryId, !isMotionReduced),
     scrollToItem: itemId => scrollToRow(itemId, false),
   };
 }

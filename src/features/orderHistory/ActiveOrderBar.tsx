@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { OrderRead } from '../../api/generated';
-import { Column, Icon, IconCircle, Text, Touchable } from '../../components';
+import { Column, Icon, IconCircle, SlideIn, Text, Touchable } from '../../components';
 import { isolateText } from '../../i18n';
 import { useAppNavigation } from '../../lib/navigation';
 import { colors, radius, shadows, spacing } from '../../theme';
@@ -45,7 +45,11 @@ function OrderBar({ order, activeCount }: { order: OrderRead; activeCount: numbe
 export function ActiveOrderBar() {
   const { activeOrders } = useCustomerOrders();
   const order = activeOrders.at(-1);
-  return order ? <OrderBar order={order} activeCount={activeOrders.length} /> : null;
+  return order ? (
+    <SlideIn>
+      <OrderBar order={order} activeCount={activeOrders.length} />
+    </SlideIn>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
