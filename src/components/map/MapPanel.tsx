@@ -5,6 +5,7 @@ import { colors, radius, shadows, sizes, spacing } from '../../theme';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { revealFocusedInput } from '../screen/revealFocusedInput';
 import { ScreenFooter } from '../screen/ScreenFooter';
 import { getBottomPadding, useBottomInset } from '../screen/useBottomInset';
 import { SheetHandle } from '../sheets/SheetHandle';
@@ -51,6 +52,7 @@ export function MapPanel({ children, footer, details }: MapPanelProps) {
       <SheetHandle />
       <ScrollView
         ref={scrollViewRef}
+        onLayout={() => revealFocusedInput(scrollViewRef.current)}
         onContentSizeChange={scrollToDetailsOnce}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}

@@ -1,8 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet } from 'react-native';
+import { type ComponentProps, type ReactNode, useRef } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewInstance,
+  StatusBar,
+  StyleSheet,
+} from 'react-native';
 
 import { colors, spacing } from '../../theme';
+import { revealFocusedInput } from './revealFocusedInput';
 import { useBottomInset } from './useBottomInset';
 
 type ScreenProps = { children: ReactNode; background?: 'background' | 'surface' };
@@ -28,9 +35,12 @@ export function ScreenContent({
   contentContainerStyle,
   ...props
 }: ComponentProps<typeof ScrollView>) {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const padding = useScreenPadding();
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={() => revealFocusedInput(scrollViewRef.current)}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={[styles.content, padding, contentContainerStyle]}

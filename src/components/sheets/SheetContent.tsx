@@ -1,11 +1,13 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ScrollViewInstance, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../theme';
 import { Text } from '../base/Text';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Column, Row } from '../layout/Stack';
+import { revealFocusedInput } from '../screen/revealFocusedInput';
 import { SheetHandle } from './SheetHandle';
 
 export type SheetContentProps = {
@@ -20,7 +22,16 @@ export type SheetContentProps = {
   cover?: ReactNode;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** Scrolled to once the sheet has opened. */
+  initialScrollOffset?: number;
   children?: ReactNode;
+};
+
+type LayoutProps = {
+  /** Includes the footer, which is drawn over the content. */
+  paddingBottom: number;
+  /** The library resets the scroll offset until the opening animation ends. */
+  hasOpened: boolean;
 };
 
 export function SheetContent({
@@ -30,12 +41,32 @@ export function SheetContent({
   titleStart,
   titleEnd,
   cover,
+  initialScrollOffset = 0,
   children,
   paddingBottom,
-}: SheetContentProps & { paddingBottom: number }) {
+  hasOpened,
+}: SheetContentProps & LayoutProps) {
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods & ScrollViewInstance>(null);
+  const isMotionReduced = useReducedMotion();
   useAnnouncement(title);
+
+  const scrollToInitialOffset = useEffectEvent(() => {
+    if (initialScrollOffset > 0) {
+      scrollViewRef.current?.scrollTo({ y: initialScrollOffset, animated: !isMotionReduced });
+    }
+  });
+  useEffect(() => {
+    if (hasOpened) {
+      scrollToInitialOffset();
+    }
+  }, [hasOpened]);
+
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={() => revealFocusedInput(scrollViewRef.current, paddingBottom)}
+    >
       {cover ?? <SheetHandle />}
       <Column gap="lg" style={[styles.body, { paddingBottom }]}>
         {!isTitleHidden && (

@@ -1,5 +1,13 @@
 import NativeSheet, { BottomSheetFooter, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -33,6 +41,7 @@ export function SheetSurface({ isOpen, onClose, content }: SheetSurfaceProps) {
   const isTopSheet = useIsTopSheet(isOpen);
   const [swipeCloseCount, setSwipeCloseCount] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [hasOpened, setHasOpened] = useState(false);
   const animatedIndex = useSharedValue(-1);
   const scrimStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.value, [-1, 0], [0, opacities.scrim], 'clamp'),
@@ -47,16 +56,18 @@ export function SheetSurface({ isOpen, onClose, content }: SheetSurfaceProps) {
     }
   }, [isOpen, swipeCloseCount]);
 
+  // Android calls the newest listener first, so a render must not register this one again.
+  const requestClose = useEffectEvent(() => onClose());
   useEffect(() => {
     if (!isTopSheet) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isTopSheet, onClose]);
+  }, [isTopSheet]);
 
   function handleSwipeClose() {
     if (isOpen) {
@@ -107,11 +118,13 @@ export function SheetSurface({ isOpen, onClose, content }: SheetSurfaceProps) {
           handleComponent={null}
           backgroundComponent={null}
           footerComponent={PinnedFooter}
+          onChange={() => setHasOpened(true)}
           onClose={handleSwipeClose}
           style={styles.sheet}
         >
           <SheetContent
             {...content}
+            hasOpened={hasOpened}
             paddingBottom={footer ? footerHeight + spacing.xs : paddingBottom}
           />
         </NativeSheet>
