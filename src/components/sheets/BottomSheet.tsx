@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { durationsMs } from '../../theme';
 import type { SheetContentProps } from './SheetContent';
 import { SheetSurface } from './SheetSurface';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 export type SheetProps = {
   isOpen: boolean;
@@ -17,7 +18,13 @@ export type SheetProps = {
  * Mounts its children on each opening. It uses a portal, not BottomSheetModal, whose imperative
  * `present` and `dismiss` lose a call that arrives before the first layout.
  */
-export function BottomSheet({ isOpen, onClose, ...content }: SheetProps & SheetContentProps) {
+export function BottomSheet({
+  isOpen: isRequested,
+  onClose,
+  ...content
+}: SheetProps & SheetContentProps) {
+  // The portal is above the navigator, so it would cover a screen that a notification opens.
+  const isOpen = useIsScreenFocused() && isRequested;
   const id = useId();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
