@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { refreshUser } from './features/session/refreshUser';
 import { switchRole } from './features/session/sessionStore';
-import { createUser, replyWithError } from './testing';
+import { createManagedRestaurant, createUser, replyWithError } from './testing';
 import { renderApp } from './testing/renderApp';
 
 const courier = createUser({ roles: ['customer', 'courier'] });
@@ -42,4 +42,30 @@ test('sends an unsupported version to the store', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Update' }));
 
   expect(services.phone.getState().openedUrls).toEqual(['app-store:']);
+});
+
+test('keeps the foreground service of an open restaurant in the customer role', async () => {
+  const restaurant = createManagedRestaurant({ isOpen: true });
+  const { services } = await renderApp({
+    user: createUser({ roles: ['customer', 'restaurant'] }),
+    role: 'customer',
+    api: {
+      'GET /users/me/restaurant': { restaurant, invitations: [] },
+      'GET /(restaurants|orders|deliveries|addresses)': { items: [], nextCursor: null },
+    },
+  });
+
+  await waitFor(() => expect(services.phone.getState().isForegroundServiceRunning).toBe(true));
+});
+
+test('hides a sheet while another screen covers its own', async () => {
+  await renderApp({ user: createUser(), phone: OFFLINE });
+  await fireEvent.press(screen.getByRole('tab', { name: 'Account' }));
+  await fireEvent.press(await screen.findByRole('button', { name: /^Language,/ }));
+  expect(screen.getByRole('radio', { name: /English/ })).toBeOnTheScreen();
+
+  await act(() => switchRole('customer', { name: 'Privacy' }));
+
+  expect(await screen.findByText('Your rights')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
 });

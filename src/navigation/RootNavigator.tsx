@@ -12,7 +12,7 @@ import { usePushNotifications } from '../features/alerts/usePushNotifications';
 import { JobOfferHost } from '../features/courier/JobOfferHost';
 import { useMyRestaurantEvents } from '../features/myRestaurant/myRestaurantQueries';
 import { useOrderEvents } from '../features/orders/useOrderEvents';
-import { useActiveRole, useSessionStore } from '../features/session/sessionStore';
+import { useActiveRole, useSessionStore, useUser } from '../features/session/sessionStore';
 import { useDirection } from '../i18n';
 import { useServices } from '../services/ServicesContext';
 import { colors } from '../theme';
@@ -21,6 +21,7 @@ import { CourierNavigator } from './CourierNavigator';
 import { CustomerNavigator } from './CustomerNavigator';
 import { useDeepLinks } from './deepLinks';
 import { DriverEffects } from './DriverEffects';
+import { RestaurantEffects } from './RestaurantEffects';
 import { StaffNavigator } from './StaffNavigator';
 
 const ROLE_NAVIGATORS: Record<Role, ComponentType> = {
@@ -73,6 +74,7 @@ function RoleContainer({ role }: { role: Role }) {
 export function RootNavigator() {
   const role = useActiveRole();
   const signOutCount = useSessionStore(state => state.signOutCount);
+  const isStaff = useUser()?.roles.includes('restaurant');
   useDeepLinks();
   usePushNotifications();
   useOrderEvents();
@@ -82,6 +84,7 @@ export function RootNavigator() {
   return (
     <JobOfferHost>
       <DriverEffects />
+      {isStaff && <RestaurantEffects />}
       <RoleContainer key={`${role}-${signOutCount}`} role={role} />
     </JobOfferHost>
   );

@@ -52,7 +52,7 @@ export function useBoardAlerts(): number {
 
   useOrderSound(placedOrders.at(-1));
   useOrderAnnouncement(placedOrders.at(-1));
-  useBackgroundAlerts(Boolean(restaurant?.isOpen) || orders.length > 0);
+  useBackgroundAlerts(orders.length > 0);
   // A cancelled order leaves the board, and the kitchen must know to stop.
   useRealtimeEvent('order.status', ({ orderId, status }) => {
     if (status === 'cancelled' && orders.some(order => order.id === orderId)) {

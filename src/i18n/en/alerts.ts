@@ -24,7 +24,7 @@ export const alerts: Catalog<'alerts'> = {
     title: 'Houma stays connected',
     body: 'You will be alerted even while the screen is locked.',
     explanation:
-      'While the restaurant is open or you are online, a permanent notification keeps Houma connected, even with the screen locked. Restaurant alerts stop if you switch role.',
+      'While the restaurant is open or you are online, a permanent notification keeps Houma connected, even with the screen locked. Alerts stop if you close Houma from the recent apps.',
   },
   iosLimit:
     'On iPhone, alerts arrive only while Houma is on screen. Keep the app open and the phone charging while you work.',

@@ -22,7 +22,7 @@ export const alerts = {
     title: 'Houma reste connecté',
     body: 'Vous serez alerté même si l’écran est verrouillé.',
     explanation:
-      'Tant que le restaurant est ouvert ou que vous êtes en ligne, une notification permanente garde Houma connecté, même écran verrouillé. Les alertes du restaurant s’arrêtent si vous changez de rôle.',
+      'Tant que le restaurant est ouvert ou que vous êtes en ligne, une notification permanente garde Houma connecté, même écran verrouillé. Les alertes s’arrêtent si vous fermez Houma dans les applications récentes.',
   },
   iosLimit:
     'Sur iPhone, les alertes n’arrivent que si Houma est à l’écran. Gardez l’application ouverte et le téléphone en charge pendant le service.',
