@@ -37,6 +37,8 @@ class RequestContextMiddleware:
                 status_code = message["status"]
                 local_time = to_local_time(get_current_time())
                 headers = MutableHeaders(scope=message)
+                # iOS stores a response without this header on disk, with its request's token.
+                headers.setdefault("Cache-Control", "no-store")
                 headers.append("X-Request-Id", request_id)
                 headers.append("X-Server-Time", local_time.isoformat(timespec="milliseconds"))
             await send(message)

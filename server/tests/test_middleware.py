@@ -22,6 +22,12 @@ def test_response_carries_the_local_time_and_a_request_id(client, clock):
     assert headers["X-Request-Id"] != client.head("/connectivity").headers["X-Request-Id"]
 
 
+def test_private_response_forbids_caching(client, customer):
+    response = client.get("/users/me", headers=customer.headers)
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 @pytest.mark.parametrize(
     ("version", "expected_code"),
     [

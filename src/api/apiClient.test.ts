@@ -115,3 +115,12 @@ test('sets the clock offset from X-Server-Time', async () => {
 
   expect(Math.round(getClockOffsetMs() / 60_000)).toBe(60);
 });
+
+test('ignores X-Server-Time of a response that the HTTP cache may have replayed', async () => {
+  const expectedOffsetMs = getClockOffsetMs();
+  setUpClient(respondWith(200, user, { 'X-Server-Time': '2020-01-01T00:00:00Z', ETag: '"1"' }));
+
+  await callApi(getCurrentUser());
+
+  expect(getClockOffsetMs()).toBe(expectedOffsetMs);
+});

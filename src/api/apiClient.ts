@@ -28,7 +28,10 @@ export function configureApiClient(options: ApiClientOptions): void {
   }
 
   function inspectResponse(response: AxiosResponse): AxiosResponse {
-    recordServerTime(response.headers['x-server-time']);
+    // The phone's HTTP cache can replay a response that has an ETag with its original headers.
+    if (response.headers.etag === undefined) {
+      recordServerTime(response.headers['x-server-time']);
+    }
     // A late response to a request of an earlier session must not end the current one.
     const hasCurrentToken = response.config.headers.get('Authorization') === getAuthorization();
     if (response.status === HttpStatusCode.Unauthorized && hasCurrentToken) {
