@@ -1,6 +1,6 @@
 import type { FakePhone, PhoneSettings } from '../fakes/fakePhone';
 
-export type PreviewOptions = Partial<PhoneSettings> & { apiUrl?: string };
+export type PreviewOptions = Partial<PhoneSettings> & { apiUrl?: string; fontScale?: number };
 
 export type PreviewControl = { phone: FakePhone; pressNotification(index: number): void };
 

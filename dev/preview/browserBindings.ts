@@ -31,3 +31,16 @@ export function bindNetwork(phone: FakePhone): void {
 export function defineFocusedInputGetter(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 }
+
+/** A browser scrolls a view with `overflow: hidden` to show a focused element. A phone never does. */
+export function lockClippedViews(): void {
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+        target.scrollTop = 0;
+      }
+    },
+    { capture: true },
+  );
+}

@@ -7,9 +7,15 @@ import { geocodeService } from '../../src/services/geocode';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { pressNotification } from '../fakes/fakeAlerts';
 import { startTrackerSimulation } from '../fakes/trackerSimulation';
-import { bindAppState, bindNetwork, defineFocusedInputGetter } from './browserBindings';
+import {
+  bindAppState,
+  bindNetwork,
+  defineFocusedInputGetter,
+  lockClippedViews,
+} from './browserBindings';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserSocketFactory } from './browserSocket';
+import { applyFontScale } from './fontScale';
 import { loadFonts } from './loadFonts';
 import { DevPanel } from './panel/DevPanel';
 import { persistPhoneSettings, readPhoneSettings } from './phoneSettingsStorage';
@@ -33,6 +39,10 @@ persistPhoneSettings(phone);
 bindAppState(phone);
 bindNetwork(phone);
 defineFocusedInputGetter();
+lockClippedViews();
+if (window.previewOptions?.fontScale !== undefined) {
+  applyFontScale(window.previewOptions.fontScale);
+}
 // On by default on a phone. Without it an inactive tab stays focusable.
 enableScreens();
 startTrackerSimulation(phone);

@@ -23,7 +23,7 @@ import {
 } from './factories';
 import { launchApp } from './phone';
 
-export type PhoneFixtureOptions = { language: string };
+export type PhoneFixtureOptions = { language: string; fontScale: number | undefined };
 
 type PhoneOptions = PreviewOptions & {
   user?: Actor;
@@ -49,6 +49,7 @@ type Fixtures = {
 
 export const test = base.extend<Fixtures & PhoneFixtureOptions>({
   language: ['en', { option: true }],
+  fontScale: [undefined, { option: true }],
   t: async ({ language }, use) => use(i18n.getFixedT(language)),
   location: async ({}, use) => use(await allocateLocation()),
   restaurant: async ({ location }, use) => use(await createRestaurant(offsetNorth(location, 1))),
@@ -56,7 +57,7 @@ export const test = base.extend<Fixtures & PhoneFixtureOptions>({
   courier: async ({ location }, use) => use(await createCourier(offsetNorth(location, 1.5))),
   admin: async ({}, use) => use(await createAdmin()),
 
-  openPhone: async ({ browser, language, location }, use) => {
+  openPhone: async ({ browser, language, fontScale, location }, use) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
 
@@ -68,6 +69,7 @@ export const test = base.extend<Fixtures & PhoneFixtureOptions>({
       page.on('response', response => onResponse?.(response));
       await launchApp(page, {
         languageCode: language,
+        fontScale,
         position: location,
         token: user?.token ?? null,
         ...options,

@@ -5,6 +5,7 @@ import type { PhoneFixtureOptions } from './fixtures';
 
 const languages = (process.env.SCREENSHOT_LANGUAGES ?? 'fr,ar').split(',');
 const width = Number(process.env.SCREENSHOT_WIDTH ?? 390);
+const { SCREENSHOT_FONT_SCALE } = process.env;
 
 export default defineConfig<PhoneFixtureOptions>({
   ...baseConfig,
@@ -19,6 +20,7 @@ export default defineConfig<PhoneFixtureOptions>({
     name: language,
     use: {
       language,
+      fontScale: SCREENSHOT_FONT_SCALE ? Number(SCREENSHOT_FONT_SCALE) : undefined,
       deviceScaleFactor: 2,
       viewport: { width, height: width < 360 ? 640 : 844 },
     },

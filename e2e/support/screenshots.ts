@@ -34,8 +34,10 @@ export async function capture(page: Page, name: string): Promise<void> {
   await page.waitForFunction(() =>
     [...document.images].every(image => image.complete || image.loading === 'lazy'),
   );
-  const widthSuffix = process.env.SCREENSHOT_WIDTH ? `-${process.env.SCREENSHOT_WIDTH}` : '';
-  const directoryName = test.info().project.name + widthSuffix;
+  const { SCREENSHOT_WIDTH, SCREENSHOT_FONT_SCALE } = process.env;
+  const directoryName = [test.info().project.name, SCREENSHOT_WIDTH, SCREENSHOT_FONT_SCALE]
+    .filter(Boolean)
+    .join('-');
   await page.screenshot({
     path: path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`),
   });
