@@ -131,6 +131,8 @@ export const listAddresses = <ThrowOnError extends boolean = true>(options?: Opt
 
 /**
  * Create Address
+ *
+ * A repeated Idempotency-Key updates the address that it created.
  */
 export const createAddress = <ThrowOnError extends boolean = true>(options: Options<CreateAddressData, ThrowOnError>): RequestResult<CreateAddressResponses, CreateAddressErrors, ThrowOnError> => (options.client ?? client).post<CreateAddressResponses, CreateAddressErrors, ThrowOnError>({
     responseType: 'json',

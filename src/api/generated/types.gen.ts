@@ -3332,6 +3332,12 @@ export type ListAddressesResponse = ListAddressesResponses[keyof ListAddressesRe
 
 export type CreateAddressData = {
     body: AddressCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
     path?: never;
     query?: never;
     url: '/addresses';
