@@ -1,9 +1,8 @@
 """Finds users and restaurants by the start of a phone number, or of the words of a name."""
 
 import re
-from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 from sqlalchemy import ColumnElement, cast, false, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import joinedload
@@ -12,7 +11,7 @@ from houma.admin.schemas import AdminRestaurantSummary, AdminSearchResult, Admin
 from houma.pagination import PAGE_SIZE
 from houma.restaurants.models import Restaurant
 from houma.runtime import AppRuntime
-from houma.schemas import MAX_NAME_LENGTH
+from houma.schemas import SearchText
 from houma.search.terms import build_search_query, split_words
 from houma.users.models import User
 
@@ -33,9 +32,7 @@ def build_match_condition(model: type[User | Restaurant], query: str) -> ColumnE
 
 
 @router.get("/search")
-def search_accounts(
-    runtime: AppRuntime, query: Annotated[str, Query(max_length=MAX_NAME_LENGTH)]
-) -> AdminSearchResult:
+def search_accounts(runtime: AppRuntime, query: SearchText) -> AdminSearchResult:
     """Return up to 20 users and 20 restaurants. `hasMore` calls for a longer query."""
     with runtime.open_read_session() as session:
         users = session.scalars(

@@ -3,13 +3,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from houma.orders.models import OrderMode
 from houma.pagination import MAX_CURSOR_LENGTH, Page
 from houma.restaurants.hours_schemas import DatedSchedule, OpeningInterval
 from houma.restaurants.opening import OpenState
-from houma.schemas import MAX_NAME_LENGTH, Amount, ApiModel, Latitude, Longitude
+from houma.schemas import Amount, ApiModel, Latitude, Longitude, SearchText
 
 MAX_FILTER_IDS = 100
 
@@ -17,7 +17,7 @@ MAX_FILTER_IDS = 100
 class RestaurantFilter(ApiModel):
     lat: Latitude
     lng: Longitude
-    query: Annotated[str, Field(max_length=MAX_NAME_LENGTH), AfterValidator(str.strip)] = ""
+    query: SearchText = ""
     mode: OrderMode = OrderMode.DELIVERY
     restaurant_ids: Annotated[list[UUID] | None, Field(max_length=MAX_FILTER_IDS)] = None
     cursor: Annotated[str | None, Field(max_length=MAX_CURSOR_LENGTH)] = None

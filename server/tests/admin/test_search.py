@@ -48,7 +48,7 @@ def test_dish_names_do_not_match(call_admin):
     assert search_names(call_admin, "pastilla") == []
 
 
-@pytest.mark.parametrize("query", ["", "%", "' | !", "\x00"])
+@pytest.mark.parametrize("query", ["", "%", "' | !"])
 def test_query_without_a_word_matches_nothing(call_admin, query):
     assert search_names(call_admin, query) == []
 

@@ -70,7 +70,7 @@ def test_search_combines_with_ids(client):
     assert list_names(client, query="snack", restaurantIds=favourites) == ["Snack Nour"]
 
 
-@pytest.mark.parametrize("query", ["%", "' | !x:*", "\\", "\x00", "🍕", "pizza"])
+@pytest.mark.parametrize("query", ["%", "' | !x:*", "\\", "🍕", "pizza"])
 def test_query_without_a_match_returns_an_empty_page(client, query):
     create_item(create_restaurant(), name="Pita")
 
