@@ -48,7 +48,7 @@ function useAdjustmentForm() {
   });
   return useForm({
     resolver: zodResolver(schema),
-    defaultValues: { direction: 'decrease', amount: '', reason: '' },
+    defaultValues: { direction: 'decrease' as const, amount: '', reason: '' },
   });
 }
 
