@@ -64,16 +64,20 @@ test('an offer and a delivery survive a restart, and Delivered waits for a new t
   await changeOrderStatus(restaurant.owner, order.id, 'preparing');
   await changeOrderStatus(restaurant.owner, order.id, 'ready');
   await page.getByRole('button', { name: 'Picked up' }).click();
-  await page.getByRole('button', { name: 'Mark as delivered' }).click();
-  await expect(page.getByRole('dialog')).toContainText(/You give back\s*145\.00/);
+  await expect(page.getByRole('button', { name: 'Mark as delivered' })).toBeVisible();
 
   await setPhoneState(page, { isOnline: false });
+  await restartApp(page);
+  await expect(page.getByText('No connection', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Call Salma Bennani' })).toBeVisible();
+  await page.getByRole('button', { name: 'Mark as delivered' }).click();
+  await expect(page.getByRole('dialog')).toContainText(/You give back\s*145\.00/);
   await page.getByRole('button', { name: 'Yes, delivered' }).click();
   await expect(page.getByText(/^Not sent/)).toBeVisible();
   await setPhoneState(page, { isOnline: true });
   await expect(page.getByText('No connection', { exact: true })).toBeHidden();
   expect(await getStatus()).toBe('picked_up');
-  expect((await getPhoneState(page)).tracking).not.toBeNull();
+  await expect.poll(async () => (await getPhoneState(page)).tracking).not.toBeNull();
 
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('heading', { name: 'Order delivered' })).toBeVisible();

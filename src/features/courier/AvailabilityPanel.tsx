@@ -6,7 +6,6 @@ import { getErrorMessage } from '../../api/errorMessages';
 import type { CourierRead } from '../../api/generated';
 import { useServerNow } from '../../api/serverClock';
 import {
-  Button,
   Column,
   ConfirmSheet,
   MapPanel,
@@ -17,13 +16,13 @@ import {
   Text,
   TextButton,
 } from '../../components';
-import { useAppNavigation } from '../../lib/navigation';
 import { useFormat } from '../../lib/useFormat';
 import { spacing } from '../../theme';
 import { useEarnings } from '../cash/cashQueries';
 import { showErrorToast } from '../session/showErrorToast';
 import { ConnectionBanner } from './ConnectionBanner';
 import { showPositionError, useSetOffline, useUpdatePosition } from './courierMutations';
+import { OpenDeliveryButton } from './OpenDeliveryButton';
 import { PermissionSheet } from './PermissionSheet';
 import { StatusBanner } from './StatusBanner';
 import { useGoOnline } from './useGoOnline';
@@ -79,7 +78,6 @@ function PositionRow({ lastFixAt }: { lastFixAt: string }) {
 
 export function AvailabilityPanel({ courier }: { courier: CourierRead }) {
   const { t } = useTranslation('courier');
-  const navigation = useAppNavigation();
   const { goOnline, isGoingOnline, permissionSheetProps } = useGoOnline();
   const setOffline = useSetOffline();
   const [isConfirmingOffline, setIsConfirmingOffline] = useState(false);
@@ -120,13 +118,7 @@ export function AvailabilityPanel({ courier }: { courier: CourierRead }) {
       <TodayStats />
       <StatusBanner courier={courier} />
       {status === 'waiting' && lastFixAt !== null && <PositionRow lastFixAt={lastFixAt} />}
-      {activeOrderId !== null && (
-        <Button
-          icon="moped"
-          label={t('availability.openDelivery')}
-          onPress={() => navigation.navigate('Delivery', { orderId: activeOrderId })}
-        />
-      )}
+      {activeOrderId !== null && <OpenDeliveryButton orderId={activeOrderId} />}
       <PermissionSheet {...permissionSheetProps} />
       <ConfirmSheet
         isOpen={isConfirmingOffline}

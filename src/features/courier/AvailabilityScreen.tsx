@@ -2,20 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import {
+  Column,
   ErrorState,
+  MapArea,
+  MapPanel,
   Screen,
   ScreenContent,
   ScreenHeader,
   Skeleton,
   SkeletonGroup,
-  MapArea,
-  MapPanel,
-  Column,
 } from '../../components';
 import { ApplicationStatus } from './ApplicationStatus';
 import { AvailabilityMap } from './AvailabilityMap';
 import { AvailabilityPanel } from './AvailabilityPanel';
 import { useCourierState } from './courierState';
+import { OpenDeliveryButton } from './OpenDeliveryButton';
+import { useSavedDeliveries } from './savedDeliveries';
 
 function AvailabilitySkeleton() {
   return (
@@ -38,6 +40,7 @@ export function AvailabilityScreen() {
   const { t } = useTranslation('courier');
   const query = useCourierState();
   const courier = query.data?.courier;
+  const [savedDelivery] = useSavedDeliveries();
 
   if (!courier && !query.isError) {
     return <AvailabilitySkeleton />;
@@ -67,6 +70,7 @@ export function AvailabilityScreen() {
             onRetry={() => query.refetch()}
           />
         )}
+        {!courier && savedDelivery && <OpenDeliveryButton orderId={savedDelivery.id} />}
       </ScreenContent>
     </Screen>
   );

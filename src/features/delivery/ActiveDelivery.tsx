@@ -44,7 +44,7 @@ function SharingPill() {
 function DeliverySwitcher({ orderId }: { orderId: string }) {
   const { t } = useTranslation('delivery');
   const navigation = useAppNavigation();
-  const deliveries = useActiveDeliveries() ?? [];
+  const deliveries = useActiveDeliveries();
   if (deliveries.length < 2) {
     return null;
   }

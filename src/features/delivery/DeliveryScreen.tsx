@@ -16,6 +16,7 @@ import type { ScreenProps } from '../../lib/navigation';
 import { useOrder } from '../orders/useOrder';
 import { ActiveDelivery } from './ActiveDelivery';
 import { CompletedDelivery } from './CompletedDelivery';
+import { useActiveDeliveries } from './useActiveDeliveries';
 import { useExitAction } from './useExitAction';
 
 export function DeliveryScreen({ route, navigation }: ScreenProps<'Delivery'>) {
@@ -23,7 +24,8 @@ export function DeliveryScreen({ route, navigation }: ScreenProps<'Delivery'>) {
   const { orderId } = route.params;
   const query = useOrder(orderId, 'driver');
   const exitAction = useExitAction(orderId);
-  const order = query.data;
+  const deliveries = useActiveDeliveries();
+  const order = query.data ?? deliveries.find(({ id }) => id === orderId);
   // The server hides an order from a driver who was replaced.
   const isReassigned = hasErrorCode(query.error, 'not_found');
 

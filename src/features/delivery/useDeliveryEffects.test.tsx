@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';
 
 import {
@@ -233,4 +234,25 @@ test('leaves the first delivery on screen when a second is assigned', async () =
   });
 
   expect(useSessionStore.getState().pendingDestination?.params).toEqual({ orderId: first.id });
+});
+
+describe('the saved copy of a delivery', () => {
+  const readSavedCopy = () => AsyncStorage.getItem('deliveries');
+
+  test('is erased when the delivery ends', async () => {
+    const { updateServer } = await renderEffects();
+    expect(await readSavedCopy()).toContain(delivery.id);
+
+    await updateServer({ 'GET /deliveries': { items: [] } });
+
+    expect(await readSavedCopy()).not.toContain(delivery.id);
+  });
+
+  test('is erased at sign-out', async () => {
+    const { services, queryClient } = await renderEffects();
+
+    await act(() => endSession(services, queryClient));
+
+    expect(await readSavedCopy()).not.toContain(delivery.id);
+  });
 });

@@ -6,34 +6,45 @@ import { useRealtimeEvent } from '../../api/realtimeHooks';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
 import { useBackgroundAlerts } from '../alerts/useBackgroundAlerts';
+import { saveDeliveries } from '../courier/savedDeliveries';
 import { refreshOrder } from '../orders/orderCache';
 import { switchRole } from '../session/sessionStore';
-import { DELIVERIES_KEY, useActiveDeliveries } from './useActiveDeliveries';
+import { DELIVERIES_KEY, useActiveDeliveries, useLoadedDeliveries } from './useActiveDeliveries';
 import { useDeliveryTracker } from './useDeliveryTracker';
 
 /** Opens the first delivery, at its assignment or at launch. A further one must not replace it on screen. */
-function useAssignmentNavigation(deliveries: OrderRead[] | undefined): void {
+function useAssignmentNavigation(deliveries: OrderRead[]): void {
   const queryClient = useQueryClient();
   const knownIdsRef = useRef<string[]>([]);
 
   useEffect(() => {
     const knownIds = knownIdsRef.current;
-    const ids = deliveries?.map(order => order.id) ?? [];
+    const ids = deliveries.map(order => order.id);
     knownIdsRef.current = ids;
     // An order that was taken away sends no `order.status` to its former driver.
     knownIds.filter(id => !ids.includes(id)).forEach(id => void refreshOrder(queryClient, id));
 
-    const assigned = deliveries?.find(order => !knownIds.includes(order.id));
+    const assigned = deliveries.find(order => !knownIds.includes(order.id));
     if (assigned === undefined) {
       return;
     }
-    if (knownIds.length === 0) {
+    if (!knownIds.some(id => ids.includes(id))) {
       const role = assigned.dispatch === 'self' ? 'restaurant' : 'courier';
       switchRole(role, { name: 'Delivery', params: { orderId: assigned.id } });
     } else {
       showToast(i18n.t('delivery:assigned', { number: assigned.number }), 'info');
     }
   }, [deliveries, queryClient]);
+}
+
+/** The list is empty after the last delivery and after a sign-out, which erases the saved copy. */
+function useDeliveryPersistence(): void {
+  const deliveries = useLoadedDeliveries();
+  useEffect(() => {
+    if (deliveries !== undefined) {
+      saveDeliveries(deliveries);
+    }
+  }, [deliveries]);
 }
 
 /** Everything that a driver's deliveries need, whichever role and screen is open. */
@@ -44,7 +55,8 @@ export function useDeliveryEffects(): void {
     'courier.updated',
     () => void queryClient.invalidateQueries({ queryKey: DELIVERIES_KEY }),
   );
+  useDeliveryPersistence();
   useDeliveryTracker();
-  useBackgroundAlerts(Boolean(deliveries?.length));
+  useBackgroundAlerts(deliveries.length > 0);
   useAssignmentNavigation(deliveries);
 }

@@ -9,7 +9,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useCourier } from '../courier/courierState';
 import { useLocationPermissions } from '../courier/locationPermissions';
 import { useSessionStore } from '../session/sessionStore';
-import { useActiveDeliveries, useCanDeliver } from './useActiveDeliveries';
+import { useCanDeliver, useLoadedDeliveries } from './useActiveDeliveries';
 
 const PINGS_PATH = '/couriers/me/pings';
 
@@ -40,7 +40,7 @@ function getShouldTrack(
 export function useDeliveryTracker(): void {
   const { apiUrl, locationTracker } = useServices();
   const token = useSessionStore(state => state.token);
-  const deliveries = useActiveDeliveries();
+  const deliveries = useLoadedDeliveries();
   const { data: permissions, dataUpdatedAt: permissionsReadAtMs } =
     useLocationPermissions(useCanDeliver());
   const shouldTrack = getShouldTrack(deliveries, useCourier(), permissions?.whenInUse);

@@ -7,7 +7,7 @@ import { useActiveDeliveries } from './useActiveDeliveries';
 export function useExitAction(orderId: string): { label: string; onPress: () => void } {
   const { t } = useTranslation('delivery');
   const navigation = useAppNavigation();
-  const nextOrder = useActiveDeliveries()?.find(order => order.id !== orderId);
+  const nextOrder = useActiveDeliveries().find(order => order.id !== orderId);
   return nextOrder
     ? {
         label: t('actions.next'),
