@@ -12,7 +12,7 @@ import {
 import type { ApiError } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
 import { type AdminOverview, getAdminOverview } from '../../api/generated';
-import { CURSOR_PAGING } from '../paging/cursorPaging';
+import { CURSOR_PAGING } from '../queryViews/cursorPaging';
 
 const ADMIN_KEY = 'admin';
 /** The server sends no socket events to administrators. */

@@ -18,7 +18,7 @@ import {
 import { useAppNavigation } from '../../lib/navigation';
 import { useFormat } from '../../lib/useFormat';
 import { radius, spacing } from '../../theme';
-import { PagedList } from '../paging/PagedList';
+import { QueryList } from '../queryViews/QueryList';
 import { useCourierJobs, useEarnings } from './cashQueries';
 import { CashTotalRows } from './CashTotalRows';
 import { PeriodControl } from './PeriodControl';
@@ -100,7 +100,8 @@ export function EarningsScreen() {
       <ScreenHeader title={t('earnings.title')}>
         <PeriodControl value={period} onChange={changePeriod} />
       </ScreenHeader>
-      <PagedList
+      <QueryList
+        variant="rows"
         query={jobs}
         refetchHeader={earnings.refetch}
         header={
@@ -119,7 +120,7 @@ export function EarningsScreen() {
             <SectionHeader title={t('earnings.jobs')} />
           </>
         }
-        empty={
+        emptyState={
           <Card>
             <ListRow
               isDense
@@ -130,7 +131,7 @@ export function EarningsScreen() {
           </Card>
         }
         getKey={job => job.orderId}
-        renderRow={job => <JobRow job={job} period={period} />}
+        renderItem={job => <JobRow job={job} period={period} />}
       />
     </Screen>
   );

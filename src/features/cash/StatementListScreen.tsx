@@ -5,7 +5,7 @@ import type { PeriodUnit, StatementRead } from '../../api/generated';
 import { EmptyState, ListRow, Screen, ScreenHeader, Text } from '../../components';
 import { type ScreenProps, useAppNavigation } from '../../lib/navigation';
 import { useFormat } from '../../lib/useFormat';
-import { PagedList } from '../paging/PagedList';
+import { QueryList } from '../queryViews/QueryList';
 import { type CashSide, type StatementOwner, useStatements } from './cashQueries';
 import { PeriodControl } from './PeriodControl';
 import { getBalanceState, getCounterpartyName } from './statement';
@@ -48,14 +48,15 @@ function StatementList({ owner }: { owner: StatementOwner }) {
       <ScreenHeader title={t(`${side}.statements`)} onBack={navigation.goBack}>
         <PeriodControl value={period} onChange={setPeriod} />
       </ScreenHeader>
-      <PagedList
+      <QueryList
+        variant="rows"
         query={useStatements(owner, period)}
         header={
           <Text variant="bodySmall" color="textSecondary">
             {t(`${side}.explanation`)}
           </Text>
         }
-        empty={
+        emptyState={
           <EmptyState
             icon="cash-check"
             palette="green"
@@ -64,7 +65,7 @@ function StatementList({ owner }: { owner: StatementOwner }) {
           />
         }
         getKey={statement => `${statement.restaurantId}${statement.courierId}`}
-        renderRow={statement => <StatementRow statement={statement} side={side} period={period} />}
+        renderItem={statement => <StatementRow statement={statement} side={side} period={period} />}
       />
     </Screen>
   );

@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { createIdempotencyKey } from '../../lib/idempotencyKey';
 import { type ScreenProps, useAppNavigation } from '../../lib/navigation';
-import { PagedList } from '../paging/PagedList';
+import { QueryList } from '../queryViews/QueryList';
 import { usePayments, useStatement } from './cashQueries';
 import { CashTotalRows } from './CashTotalRows';
 import { PeriodControl } from './PeriodControl';
@@ -42,7 +42,8 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>) {
       >
         <PeriodControl value={period} onChange={setPeriod} />
       </ScreenHeader>
-      <PagedList
+      <QueryList
+        variant="rows"
         query={payments}
         refetchHeader={query.refetch}
         header={
@@ -62,9 +63,9 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>) {
             <SectionHeader title={t('payments.title')} />
           </>
         }
-        empty={<Text color="textSecondary">{t('payments.empty')}</Text>}
+        emptyState={<Text color="textSecondary">{t('payments.empty')}</Text>}
         getKey={payment => payment.id}
-        renderRow={payment => <PaymentRow payment={payment} />}
+        renderItem={payment => <PaymentRow payment={payment} />}
       />
       {statement && state === 'receivable' && (
         <ScreenFooter>

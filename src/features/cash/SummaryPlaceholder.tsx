@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { Card, Skeleton, SkeletonGroup } from '../../components';
-import { QueryErrorBanner } from '../paging/QueryErrorBanner';
+import { QueryErrorBanner } from '../queryViews/QueryErrorBanner';
 
 type SummaryPlaceholderProps = {
   query: UseQueryResult;

@@ -15,7 +15,7 @@ import {
   type PeriodUnit,
 } from '../../api/generated';
 import { useRealtimeEvent } from '../../api/realtimeHooks';
-import { CURSOR_PAGING } from '../paging/cursorPaging';
+import { CURSOR_PAGING } from '../queryViews/cursorPaging';
 
 export const CASH_KEY = 'cash';
 const COUNTER_PAYMENTS_STALE_TIME_MS = 5000;

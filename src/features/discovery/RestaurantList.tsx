@@ -1,20 +1,16 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedScrollHandler } from 'react-native-reanimated';
 
 import { useIsOnline } from '../../api/useIsOnline';
-import {
-  Banner,
-  Column,
-  ErrorState,
-  OfflineBanner,
-  SectionHeader,
-  SkeletonList,
-} from '../../components';
+import { Column, OfflineBanner, SectionHeader, SkeletonList } from '../../components';
 import { colors, spacing } from '../../theme';
 import { useBrowsingLocation } from '../location/browsingLocationStore';
+import { NextPageStatus } from '../queryViews/NextPageStatus';
+import { QueryFallback } from '../queryViews/QueryStatus';
+import { useListLoading } from '../queryViews/useListLoading';
 import { HEADER_OVERLAP } from './HomeHeader';
 import { buildListEntries, type ListEntry } from './listEntries';
 import { NoRestaurants } from './NoRestaurants';
@@ -40,12 +36,12 @@ export function RestaurantList({
   scrollOffset,
   onClearFilters,
 }: RestaurantListProps) {
-  const { t } = useTranslation(['discovery', 'common']);
+  const { t } = useTranslation('discovery');
   const isOnline = useIsOnline();
   const location = useBrowsingLocation();
   const list = useRestaurantList(location, filters);
   const listRef = useRef<FlashListRef<ListEntry>>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refreshList, loadNextPage } = useListLoading(list);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const isSearch = filters.query !== '';
   const entries = buildListEntries(list.data?.pages.flatMap(page => page.items) ?? [], isSearch);
@@ -53,18 +49,6 @@ export function RestaurantList({
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [filters.query, location?.locality.id]);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await list.refetch();
-    setIsRefreshing(false);
-  }
-
-  function loadNextPage() {
-    if (list.hasNextPage && !list.isFetching && !list.isError) {
-      void list.fetchNextPage();
-    }
-  }
 
   const renderEntry: ListRenderItem<ListEntry> = ({ item: entry }) => {
     if (entry.type === 'section') {
@@ -87,28 +71,16 @@ export function RestaurantList({
   };
 
   function renderEmptyState(): ReactElement {
-    if (list.isError) {
-      return <ErrorState onRetry={list.refetch} isRetrying={list.isFetching} />;
-    }
     // A stored page has no update time, and an empty one says nothing about now.
-    if (list.dataUpdatedAt > 0) {
+    if (list.dataUpdatedAt > 0 && !list.isError) {
       return <NoRestaurants filters={filters} onClearFilters={onClearFilters} />;
     }
-    return isSearch ? (
+    const skeleton = isSearch ? (
       <SkeletonList thumbnailSize={ROW_THUMBNAIL_SIZE} />
     ) : (
       <RestaurantListSkeleton />
     );
-  }
-
-  function renderFooter(): ReactElement | null {
-    if (list.isFetchingNextPage) {
-      return <SkeletonList rowCount={1} thumbnailSize={ROW_THUMBNAIL_SIZE} />;
-    }
-    const action = { label: t('common:actions.retry'), onPress: () => list.fetchNextPage() };
-    return list.isFetchNextPageError ? (
-      <Banner tone="error" message={t('nextPageError')} action={action} />
-    ) : null;
+    return <QueryFallback query={list} skeleton={skeleton} />;
   }
 
   const isStale = entries.length > 0 && (!isOnline || list.isRefetchError);
@@ -141,7 +113,7 @@ export function RestaurantList({
         </Column>
       }
       ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={renderFooter()}
+      ListFooterComponent={<NextPageStatus query={list} thumbnailSize={ROW_THUMBNAIL_SIZE} />}
     />
   );
 }

@@ -11,6 +11,7 @@ import { callApi } from '../../api/callApi';
 import { PUBLIC_QUERY_OPTIONS } from '../../api/deviceCache';
 import { listRestaurants, type OrderMode, type RestaurantPage } from '../../api/generated';
 import type { BrowsingLocation } from '../location/browsingLocationStore';
+import { CURSOR_PAGING } from '../queryViews/cursorPaging';
 
 export type RestaurantFilters = {
   mode: OrderMode;
@@ -63,12 +64,11 @@ export function useRestaurantList(
   }
 
   return useInfiniteQuery({
+    ...CURSOR_PAGING,
     queryKey: ['restaurants', parameters],
     queryFn: parameters
       ? ({ pageParam, signal }) => fetchPage(parameters, pageParam, signal)
       : skipToken,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor ?? undefined,
     initialData:
       isUnfiltered && storedPage ? { pages: [storedPage], pageParams: [undefined] } : undefined,
     initialDataUpdatedAt: 0,

@@ -5,6 +5,7 @@ import { callApi } from '../../api/callApi';
 import { listOrders } from '../../api/generated';
 import { usePollingIntervalMs } from '../../api/realtimeHooks';
 import { getListedOrders, keepNewestOrders, orderKeys } from '../orders/orderCache';
+import { CURSOR_PAGING } from '../queryViews/cursorPaging';
 import { useIsSignedIn } from '../session/sessionStore';
 
 /**
@@ -15,11 +16,10 @@ export function useCustomerOrders() {
   const isFocused = useIsFocused();
   const pollingIntervalMs = usePollingIntervalMs();
   const query = useInfiniteQuery({
+    ...CURSOR_PAGING,
     queryKey: orderKeys.list('customer'),
     queryFn: ({ pageParam, signal }) =>
       callApi(listOrders({ query: { cursor: pageParam }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
     enabled: useIsSignedIn(),
     structuralSharing: keepNewestOrders,
     // Socket events keep the list current, so a later observer needs no request of its own.

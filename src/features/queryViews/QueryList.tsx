@@ -1,98 +1,107 @@
-import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { InfiniteData } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../api/useIsOnline';
-import { Column, ScreenContent, SkeletonList, useScreenPadding } from '../../components';
-import { spacing } from '../../theme';
-import { QueryErrorBanner } from '../paging/QueryErrorBanner';
-import { QueryFallback, type QueryState, StaleDataBanner } from './QueryStatus';
+import { Column, Divider, SkeletonList, useScreenPadding } from '../../components';
+import { colors, radius, spacing } from '../../theme';
+import { NextPageStatus } from './NextPageStatus';
+import { QueryFallback, StaleDataBanner } from './QueryStatus';
+import { type ListQuery, useListLoading } from './useListLoading';
 
-type Pagination = Pick<
-  UseInfiniteQueryResult,
-  'hasNextPage' | 'isFetchNextPageError' | 'isFetchingNextPage'
-> & { fetchNextPage: () => Promise<unknown> };
+const ROW_ICON_SIZE = 40;
 
 type QueryListProps<Item> = {
-  /** Its `data` is the flat list of items. An infinite query loads pages as the list scrolls. */
-  query: QueryState & Partial<Pagination> & { data: Item[] | undefined };
+  /** An infinite query loads pages as the list scrolls. */
+  query: ListQuery & { data: Item[] | InfiniteData<{ items: Item[] }> | undefined };
+  /** With 'cards', each item draws its own card. With 'rows', the items share one. */
+  variant?: 'cards' | 'rows';
   getKey: (item: Item) => string;
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item) => ReactNode;
   emptyState: ReactNode;
   /** Shown in every state, and scrolls with the items. */
   header?: ReactNode;
+  /** Refetches what `header` shows, on a pull to refresh or a retry. */
+  refetchHeader?: () => Promise<unknown>;
   skeleton?: ReactNode;
 };
 
-/** A list of cards with the loading, empty, error and offline states of `query`. */
+/** A list with the loading, empty, error and offline states of `query`. */
 export function QueryList<Item>({
   query,
+  variant = 'cards',
   getKey,
   renderItem,
   emptyState,
   header,
+  refetchHeader,
   skeleton,
 }: QueryListProps<Item>) {
   const padding = useScreenPadding();
-  // Each row has top padding of its own, which is the screen margin when nothing is above it.
-  const isStale = !useIsOnline() || query.isRefetchError;
-  const paddingTop = header || isStale ? spacing.lg : spacing.lg - spacing.md;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isOnline = useIsOnline();
+  const { isRefreshing, refreshList, loadNextPage } = useListLoading(query, refetchHeader);
+  const { data } = query;
+  const items = Array.isArray(data) ? data : (data?.pages.flatMap(page => page.items) ?? []);
+  const isStale = data !== undefined && (!isOnline || query.isRefetchError);
+  const thumbnailSize = variant === 'rows' ? ROW_ICON_SIZE : undefined;
 
-  async function refreshItems() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage?.();
-    }
-  }
-
-  if (!query.data?.length) {
-    return (
-      <ScreenContent>
-        {query.data && <StaleDataBanner query={query} />}
-        {header}
-        {query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
-      </ScreenContent>
+  const renderEntry: ListRenderItem<Item> = ({ item, index }) =>
+    variant === 'cards' ? (
+      <View style={index > 0 && styles.spaced}>{renderItem(item)}</View>
+    ) : (
+      <View
+        style={[
+          styles.row,
+          index === 0 && styles.firstRow,
+          index === items.length - 1 && styles.lastRow,
+        ]}
+      >
+        {index > 0 && <Divider />}
+        {renderItem(item)}
+      </View>
     );
-  }
 
-  const footer = query.hasNextPage ? (
-    <View style={styles.row}>
-      {query.isFetchNextPageError && query.error && !query.isFetching ? (
-        <QueryErrorBanner error={query.error} onRetry={loadNextPage} />
-      ) : (
-        <SkeletonList rowCount={1} />
-      )}
-    </View>
-  ) : null;
+  const fallback = (
+    <QueryFallback
+      query={query}
+      skeleton={skeleton ?? <SkeletonList rowCount={5} thumbnailSize={thumbnailSize} />}
+      onRetry={refreshList}
+    />
+  );
 
   return (
     <FlashList
-      data={query.data}
+      data={items}
       keyExtractor={getKey}
-      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      renderItem={renderEntry}
       ListHeaderComponent={
-        <Column gap="md">
-          <StaleDataBanner query={query} />
+        <Column gap="md" style={(isStale || Boolean(header)) && styles.header}>
+          {isStale && <StaleDataBanner query={query} onRetry={refreshList} />}
           {header}
         </Column>
       }
-      ListFooterComponent={footer}
-      contentContainerStyle={{ ...padding, paddingTop }}
+      ListEmptyComponent={<View style={styles.fill}>{data ? emptyState : fallback}</View>}
+      ListFooterComponent={
+        <View style={query.hasNextPage && styles.spaced}>
+          <NextPageStatus query={query} thumbnailSize={thumbnailSize} />
+        </View>
+      }
+      contentContainerStyle={[styles.fill, padding]}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
-      onRefresh={refreshItems}
+      onRefresh={refreshList}
       onEndReached={loadNextPage}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.md },
+  fill: { flexGrow: 1 },
+  header: { paddingBottom: spacing.md },
+  spaced: { paddingTop: spacing.md },
+  row: { paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+  firstRow: { borderTopStartRadius: radius.card, borderTopEndRadius: radius.card },
+  lastRow: { borderBottomStartRadius: radius.card, borderBottomEndRadius: radius.card },
 });

@@ -4,31 +4,41 @@ import type { ReactNode } from 'react';
 import { getErrorMessage } from '../../api/errorMessages';
 import { useIsOnline } from '../../api/useIsOnline';
 import { ErrorState, OfflineBanner, SkeletonList } from '../../components';
-import { QueryErrorBanner } from '../paging/QueryErrorBanner';
+import { QueryErrorBanner } from './QueryErrorBanner';
 
 export type QueryState = Pick<UseQueryResult, 'error' | 'isFetching' | 'isRefetchError'> & {
   refetch: () => Promise<unknown>;
 };
 
+type QueryStatusProps = {
+  query: QueryState;
+  /** Defaults to a refetch of `query`. */
+  onRetry?: () => void;
+};
+
 /** Stands for content whose `query` has no data yet. */
-export function QueryFallback({ query, skeleton }: { query: QueryState; skeleton?: ReactNode }) {
+export function QueryFallback({
+  query,
+  skeleton = <SkeletonList rowCount={5} />,
+  onRetry = () => void query.refetch(),
+}: QueryStatusProps & { skeleton?: ReactNode }) {
   return query.error ? (
     <ErrorState
       message={getErrorMessage(query.error)}
       isRetrying={query.isFetching}
-      onRetry={() => void query.refetch()}
+      onRetry={onRetry}
     />
   ) : (
-    (skeleton ?? <SkeletonList rowCount={5} />)
+    skeleton
   );
 }
 
 /** Warns that the data on screen may be out of date. */
-export function StaleDataBanner({ query }: { query: QueryState }) {
+export function StaleDataBanner({ query, onRetry = () => void query.refetch() }: QueryStatusProps) {
   if (!useIsOnline()) {
     return <OfflineBanner />;
   }
   return query.isRefetchError && query.error ? (
-    <QueryErrorBanner error={query.error} onRetry={() => void query.refetch()} />
+    <QueryErrorBanner error={query.error} onRetry={onRetry} />
   ) : null;
 }

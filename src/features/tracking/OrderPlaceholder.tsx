@@ -1,19 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/errorMessages';
+import { hasErrorCode } from '../../api/ApiError';
 import {
   Card,
+  Column,
   EmptyState,
-  ErrorState,
   Screen,
   ScreenContent,
   ScreenHeader,
   Skeleton,
   SkeletonGroup,
-  Column,
 } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
+import { QueryFallback } from '../queryViews/QueryStatus';
 
 const SKELETON_CARD_HEIGHTS = [160, 72, 120];
 
@@ -21,7 +21,7 @@ function PlaceholderContent({ query }: { query: UseQueryResult }) {
   const { t } = useTranslation('tracking');
   const navigation = useAppNavigation();
   // A link with a malformed id is answered with `invalid_input`.
-  if (query.error?.code === 'not_found' || query.error?.code === 'invalid_input') {
+  if (hasErrorCode(query.error, 'not_found', 'invalid_input')) {
     return (
       <EmptyState
         icon="receipt-text-remove-outline"
@@ -34,16 +34,7 @@ function PlaceholderContent({ query }: { query: UseQueryResult }) {
       />
     );
   }
-  if (query.isError) {
-    return (
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        isRetrying={query.isFetching}
-        onRetry={() => query.refetch()}
-      />
-    );
-  }
-  return (
+  const skeleton = (
     <SkeletonGroup>
       <Column gap="md">
         {SKELETON_CARD_HEIGHTS.map(height => (
@@ -55,6 +46,7 @@ function PlaceholderContent({ query }: { query: UseQueryResult }) {
       </Column>
     </SkeletonGroup>
   );
+  return <QueryFallback query={query} skeleton={skeleton} />;
 }
 
 /** The screen of an order that is loading, failed to load, or does not exist. */

@@ -15,7 +15,6 @@ export const discovery: Catalog<'discovery'> = {
   deliveryFee: 'التوصيل {{fee}}',
   readyIn: 'جاهز خلال {{duration}}',
   offline: 'لا يوجد اتصال. هذه آخر قائمة محفوظة.',
-  nextPageError: 'تعذّر تحميل بقية القائمة.',
   empty: {
     area: {
       title: 'لا يوجد مطعم مفتوح هنا',

@@ -15,7 +15,6 @@ export const discovery: Catalog<'discovery'> = {
   deliveryFee: 'Delivery {{fee}}',
   readyIn: 'Ready in {{duration}}',
   offline: 'No connection. This is the last saved list.',
-  nextPageError: 'The rest of the list could not be loaded.',
   empty: {
     area: {
       title: 'No open restaurant here',

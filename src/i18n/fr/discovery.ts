@@ -13,7 +13,6 @@ export const discovery = {
   deliveryFee: 'Livraison {{fee}}',
   readyIn: 'Prêt en {{duration}}',
   offline: 'Pas de connexion. Voici la dernière liste enregistrée.',
-  nextPageError: 'La suite de la liste n’a pas pu être chargée.',
   empty: {
     area: {
       title: 'Aucun restaurant ouvert ici',

@@ -21,7 +21,7 @@ import { isolateText } from '../../../i18n';
 import { useAppNavigation } from '../../../lib/navigation';
 import { useFormat } from '../../../lib/useFormat';
 import { useSheetTarget } from '../../../lib/useSheetTarget';
-import { QueryErrorBanner } from '../../paging/QueryErrorBanner';
+import { QueryErrorBanner } from '../../queryViews/QueryErrorBanner';
 import { useAdminMutation } from '../adminQueries';
 import { rankZones } from './zoneGeometry';
 import { useZones } from './zoneQueries';

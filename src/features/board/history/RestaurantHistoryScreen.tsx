@@ -24,8 +24,8 @@ import { SummaryPlaceholder } from '../../cash/SummaryPlaceholder';
 import { TakingsCard } from '../../cash/TakingsCard';
 import { orderKeys } from '../../orders/orderCache';
 import { OrderStatusBadge } from '../../orders/OrderStatusBadge';
-import { CURSOR_PAGING } from '../../paging/cursorPaging';
-import { PagedList } from '../../paging/PagedList';
+import { CURSOR_PAGING } from '../../queryViews/cursorPaging';
+import { QueryList } from '../../queryViews/QueryList';
 import { useOrderSummary } from '../useOrderSummary';
 import { PastOrderSheet } from './PastOrderSheet';
 
@@ -82,7 +82,8 @@ export function RestaurantHistoryScreen({ route }: ScreenProps<'RestaurantHistor
           onChange={setDates}
         />
       </ScreenHeader>
-      <PagedList
+      <QueryList
+        variant="rows"
         query={orders}
         refetchHeader={takings.refetch}
         header={
@@ -95,7 +96,7 @@ export function RestaurantHistoryScreen({ route }: ScreenProps<'RestaurantHistor
             {hasOrders && <SectionHeader title={t('title')} />}
           </>
         }
-        empty={
+        emptyState={
           <EmptyState
             icon="receipt-text-outline"
             title={t('history.empty.title')}
@@ -103,7 +104,7 @@ export function RestaurantHistoryScreen({ route }: ScreenProps<'RestaurantHistor
           />
         }
         getKey={order => order.id}
-        renderRow={order => (
+        renderItem={order => (
           <PastOrderRow order={order} onPress={() => setSheet({ order, isOpen: true })} />
         )}
       />
