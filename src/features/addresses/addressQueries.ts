@@ -1,5 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
+import { hasErrorCode } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
 import {
   type AddressCreate,
@@ -9,6 +11,7 @@ import {
   listAddresses,
   updateAddress,
 } from '../../api/generated';
+import { createIdempotencyKey } from '../../lib/idempotencyKey';
 import { useIsSignedIn } from '../session/sessionStore';
 
 export const ADDRESSES_QUERY_KEY = ['addresses'];
@@ -47,12 +50,13 @@ function useAddressMutation<Variables, Result>(
   });
 }
 
-/** Creates an address when `addressId` is undefined. */
+/** Creates an address when `addressId` is undefined, and at most one however often it is called. */
 export function useSaveAddress(addressId: string | undefined) {
+  const [idempotencyKey] = useState(createIdempotencyKey);
   return useAddressMutation(
     (body: AddressCreate) =>
       addressId === undefined
-        ? callApi(createAddress({ body }))
+        ? callApi(createAddress({ body, headers: { 'Idempotency-Key': idempotencyKey } }))
         : callApi(updateAddress({ path: { addressId }, body })),
     upsertAddress,
   );
@@ -66,9 +70,16 @@ export function useSetDefaultAddress() {
   );
 }
 
+/** A retry after a lost response finds the address already deleted. */
+function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}
+
 export function useDeleteAddress() {
   return useAddressMutation(
-    (addressId: string) => callApi(deleteAddress({ path: { addressId } })),
+    (addressId: string) => callApi(deleteAddress({ path: { addressId } })).catch(ignoreNotFound),
     (addresses, _, addressId) => addresses.filter(address => address.id !== addressId),
   );
 }

@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { ApiError } from '../../api/ApiError';
+import { getErrorMessage } from '../../api/errorMessages';
 import {
   createAddressRead,
   createUser,
@@ -72,9 +74,39 @@ describe('list', () => {
     await waitFor(() => expect(screen.queryByText('112 Palmiers')).toBeNull());
     expect(api.getRequests('DELETE /addresses/:id')[0].path).toContain(work.id);
   });
+
+  test('closes the confirmation when the address is already deleted', async () => {
+    const { api } = await renderList({ 'DELETE /addresses/:id': replyWithError('not_found', 404) });
+    await pressButton('Delete, Work');
+    api.stub({ 'GET /addresses': [home] });
+
+    await pressButton('Delete');
+
+    await waitFor(() => expect(screen.queryByText('112 Palmiers')).toBeNull());
+  });
 });
 
 describe('form', () => {
+  test('repeats the idempotency key when saving again after a timeout', async () => {
+    const app = await renderList({
+      'GET /addresses': [],
+      'POST /addresses': replyWithFailure('timeout'),
+    });
+    await pressButton('Add address');
+    await typeDetails('7 derb El Ward');
+    await pressButton('Save address');
+    await screen.findByText(getErrorMessage(new ApiError('timeout', '')));
+    app.api.stub({ 'POST /addresses': work });
+
+    await pressButton('Save address');
+
+    await waitFor(() => expect(app.getCurrentRouteName()).toBe('Subject'));
+    const keys = app.api
+      .getRequests('POST /addresses')
+      .map(({ headers }) => headers['Idempotency-Key']);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
   test('saves a custom label with the reverse-geocoded text, then returns', async () => {
     const app = await renderList({ 'POST /addresses': createAddressRead() });
     await pressButton('Add address');
