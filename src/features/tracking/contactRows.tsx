@@ -6,6 +6,7 @@ import { Banner, Column, ListRow, Text } from '../../components';
 import { isolateText } from '../../i18n';
 import { getInitials } from '../../lib/initials';
 import { colors, radius, sizes } from '../../theme';
+import { describeLabel } from '../addresses/addressLabel';
 import { CallButton } from '../orders/CallButton';
 
 export function CourierRow({ order, courier }: { order: OrderRead; courier: OrderContact }) {
@@ -51,8 +52,7 @@ export function AddressRow({ address }: { address: AddressSnapshot }) {
   return (
     <ListRow
       isDense
-      icon="home-outline"
-      title={address.label}
+      {...describeLabel(address.label)}
       subtitle={lines.filter(Boolean).map(isolateText).join('\n')}
     />
   );
