@@ -24,3 +24,11 @@ test('isolates a Latin address on an Arabic screen', async () => {
     writingDirection: 'rtl',
   });
 });
+
+test('keeps the start of a truncated Latin name on an Arabic screen', async () => {
+  await i18n.changeLanguage('ar');
+
+  await render(<Text numberOfLines={1}>Dar Zhor</Text>);
+
+  expect(screen.getByText(/Dar Zhor/)).toHaveStyle({ writingDirection: 'ltr', textAlign: 'end' });
+});

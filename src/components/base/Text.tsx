@@ -6,9 +6,12 @@ import {
   type ColorName,
   colors,
   type FontWeight,
+  getMaxFontScale,
   getTextStyle,
   type TextVariant,
 } from '../../theme';
+
+const MIRRORED_ALIGNMENTS = { start: 'end', center: 'center', end: 'start' } as const;
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -32,13 +35,23 @@ export function Text({
     .join('');
   const script = detectScript(content) ?? (direction === 'rtl' ? 'arabic' : 'latin');
   // A name in the other script keeps its word order but aligns with the rest of the screen.
-  const isOppositeDirection = (detectDirection(content) ?? direction) !== direction;
+  const contentDirection = detectDirection(content) ?? direction;
+  const isOppositeDirection = contentDirection !== direction;
+  // A single line is truncated at the end of its own direction, which must not be the name's start.
+  const singleLineStyle = isOppositeDirection &&
+    props.numberOfLines === 1 && {
+      direction: contentDirection,
+      writingDirection: contentDirection,
+      textAlign: MIRRORED_ALIGNMENTS[align],
+    };
 
   return (
     <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         getTextStyle(variant, script, weight),
         { color: colors[color], textAlign: align, writingDirection: direction },
+        singleLineStyle,
         style,
       ]}
       {...props}
