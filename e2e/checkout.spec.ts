@@ -157,7 +157,7 @@ test('a lost response, a restart and Retry give exactly one order', async ({
 
   await restartApp(page);
   await page.getByRole('tab', { name: /Basket/ }).click();
-  await page.getByRole('button', { name: /^Continue/ }).click();
+  await page.getByRole('button', { name: /^Checkout/ }).click();
   await page.getByRole('button', { name: /^Retry/ }).click();
 
   await expect(page.getByRole('button', { name: /^Cancel/ })).toBeVisible();

@@ -68,7 +68,7 @@ test('charges the same delivery fee on baskets of 50 and 500 MAD', async ({
   await page.getByRole('button', { name: 'Increase: Harira' }).click({ clickCount: 9, delay: 30 });
 
   await expect(page.getByText(/Subtotal\s*500.00\sMAD.*Flat fee\s*10.00\sMAD/)).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Continue, 510.00/ })).toBeEnabled();
+  await expect(page.getByRole('button', { name: /^Checkout, 510.00/ })).toBeEnabled();
 });
 
 test('shows a fee of 0 and a total equal to the subtotal for pickup', async ({
@@ -78,7 +78,7 @@ test('shows a fee of 0 and a total equal to the subtotal for pickup', async ({
   const page = await openPhone();
   await addToBasket(page, restaurant.name, ['Tajine de kefta']);
   await openBasket(page);
-  await expect(page.getByRole('button', { name: /^Continue, 55.00/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Checkout, 55.00/ })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Pickup' }).click();
 

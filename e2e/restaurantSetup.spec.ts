@@ -56,7 +56,7 @@ test('a verified restaurant goes from an empty menu to its first collected order
   await addToBasket(customerPage, restaurant.name, ['Bocadillo au thon']);
   await openBasket(customerPage);
   await customerPage.getByRole('tab', { name: 'Pickup' }).click();
-  await getButton(customerPage, /^Continue/).click();
+  await getButton(customerPage, /^Checkout/).click();
   await getButton(customerPage, /^Place order, 22\.50/).click();
 
   await acceptOnBoard(page);

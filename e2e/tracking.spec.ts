@@ -135,7 +135,7 @@ test('a returning customer loads Home in 2 requests and repeats an order in 4 ta
   await page.waitForLoadState('networkidle');
   expect(apiUrls.length, apiUrls.join('\n')).toBeLessThanOrEqual(MAX_HOME_REQUEST_COUNT);
 
-  const buttonNames = ['Order again', 'Fill the basket', /^Continue/, /^Place order/];
+  const buttonNames = ['Order again', 'Fill the basket', /^Checkout/, /^Place order/];
   for (const name of buttonNames) {
     await page.getByRole('button', { name }).click();
   }

@@ -31,7 +31,7 @@ async function openCheckoutWith(
     await expect(sheet).toBeHidden();
   }
   await pressButton(page, t('basket:view'));
-  await pressButton(page, t('common:actions.continue'));
+  await pressButton(page, t('basket:checkout'));
 }
 
 test('checkout', async ({ openPhone, location, t }) => {

@@ -5,7 +5,7 @@ import { openBasket } from './basket';
 /** Starts on a restaurant's menu, in English. A guest ends on the sign-in screen. */
 export async function openCheckout(page: Page): Promise<void> {
   await openBasket(page);
-  await page.getByRole('button', { name: /^Continue/ }).click();
+  await page.getByRole('button', { name: /^Checkout/ }).click();
 }
 
 /** The next order request reaches the server, but its response never reaches the app. */

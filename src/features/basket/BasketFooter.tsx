@@ -13,7 +13,7 @@ import { calculateBasketPrices } from './pricing';
 import { useBasketRestaurant } from './useBasketRestaurant';
 
 export function BasketFooter({ basket }: { basket: Basket }) {
-  const { t } = useTranslation(['basket', 'common', 'restaurant']);
+  const { t } = useTranslation(['basket', 'restaurant']);
   const format = useFormat();
   const openSignedIn = useOpenSignedIn();
   const isOnline = useIsOnline();
@@ -47,7 +47,7 @@ export function BasketFooter({ basket }: { basket: Basket }) {
     <ScreenFooter>
       {blockingBanner ?? renderNotice()}
       <Button
-        label={t('common:actions.continue')}
+        label={t('checkout')}
         amount={format.money(totalMad)}
         isDisabled={blockingBanner !== null}
         onPress={() => openSignedIn({ name: 'Checkout' })}

@@ -33,14 +33,14 @@ async function pressControl(name, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
-function getContinueButton() {
-  return screen.getByRole('button', { name: /^Continue/ });
+function getCheckoutButton() {
+  return screen.getByRole('button', { name: /^Checkout/ });
 }
 
 test('sends a guest to sign-in with Checkout as the destination', async () => {
   const { getLastNavigation } = await renderBasket();
 
-  await pressControl(/^Continue/);
+  await pressControl(/^Checkout/);
 
   expect(getLastNavigation()).toEqual({
     name: 'SignIn',
@@ -51,7 +51,7 @@ test('sends a guest to sign-in with Checkout as the destination', async () => {
 test('sends a signed-in customer to Checkout', async () => {
   const { getLastNavigation } = await renderBasket({ user: createUser() });
 
-  await pressControl(/^Continue/);
+  await pressControl(/^Checkout/);
 
   expect(getLastNavigation().name).toBe('Checkout');
 });
@@ -59,11 +59,11 @@ test('sends a signed-in customer to Checkout', async () => {
 test('blocks a delivery below the minimum, but not a pickup', async () => {
   await renderBasket({ restaurant: { minOrderMad: 61 } });
   expect(screen.getByText(/Add 16.00\sMAD to get delivery, or switch to pickup/)).toBeVisible();
-  expect(getContinueButton()).toBeDisabled();
+  expect(getCheckoutButton()).toBeDisabled();
 
   await pressControl('Pickup', 'tab');
 
-  expect(getContinueButton()).toBeEnabled();
+  expect(getCheckoutButton()).toBeEnabled();
 });
 
 test('blocks pickup at a restaurant without it', async () => {
@@ -72,7 +72,7 @@ test('blocks pickup at a restaurant without it', async () => {
   await pressControl('Pickup', 'tab');
 
   expect(screen.getByText(/does not offer pickup/)).toBeVisible();
-  expect(getContinueButton()).toBeDisabled();
+  expect(getCheckoutButton()).toBeDisabled();
 });
 
 test('blocks a closed restaurant and keeps the basket', async () => {
@@ -80,7 +80,7 @@ test('blocks a closed restaurant and keeps the basket', async () => {
   await renderBasket({ serverChanges: { openState } });
 
   expect(await screen.findByText(/is closed/)).toBeVisible();
-  expect(getContinueButton()).toBeDisabled();
+  expect(getCheckoutButton()).toBeDisabled();
   expect(getBasket().lines).toHaveLength(1);
 });
 
@@ -88,13 +88,13 @@ test('blocks a restaurant that is no longer listed', async () => {
   await renderBasket({ api: { 'GET /restaurants/:id': replyWithError('not_found', 404) } });
 
   expect(await screen.findByText(/no longer listed/)).toBeVisible();
-  expect(getContinueButton()).toBeDisabled();
+  expect(getCheckoutButton()).toBeDisabled();
 });
 
 test('shows the current delivery fee', async () => {
   await renderBasket({ serverChanges: { deliveryFeeMad: 12 } });
 
-  expect(await screen.findByRole('button', { name: /^Continue, 57.00/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Checkout, 57.00/ })).toBeVisible();
 });
 
 test('marks a sold-out line without changing it', async () => {
@@ -106,7 +106,7 @@ test('marks a sold-out line without changing it', async () => {
 
 test('edits the options of a line', async () => {
   await renderBasket({ serverChanges: { deliveryFeeMad: 12 } });
-  await screen.findByRole('button', { name: /^Continue, 57.00/ });
+  await screen.findByRole('button', { name: /^Checkout, 57.00/ });
 
   await pressControl(/^Tajine de kefta/);
   await pressControl(/Frites/, 'checkbox');

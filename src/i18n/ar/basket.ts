@@ -3,6 +3,7 @@ import type { Catalog } from '../Catalog';
 export const basket: Catalog<'basket'> = {
   title: 'السلة',
   view: 'عرض السلة',
+  checkout: 'متابعة',
   addMore: 'إضافة أطباق أخرى',
   unitPrice: '{{price}} للوحدة',
   flatFeeNotice: 'سعر التوصيل {{fee}} مهما كان مبلغ سلتك.',

@@ -3,6 +3,7 @@ import type { Catalog } from '../Catalog';
 export const basket: Catalog<'basket'> = {
   title: 'Basket',
   view: 'View basket',
+  checkout: 'Checkout',
   addMore: 'Add more dishes',
   unitPrice: '{{price}} each',
   flatFeeNotice: 'Delivery costs {{fee}}, whatever the amount of your basket.',

@@ -1,6 +1,7 @@
 export const basket = {
   title: 'Panier',
   view: 'Voir le panier',
+  checkout: 'Continuer',
   addMore: 'Ajouter d’autres plats',
   unitPrice: '{{price}} l’unité',
   flatFeeNotice: 'La livraison coûte {{fee}}, quel que soit le montant de votre panier.',
