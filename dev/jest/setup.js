@@ -40,3 +40,12 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => setInterval(callback, delayMs),
   clearInterval: timer => clearInterval(timer),
 });
+
+// Testing Library lets timers run before it unmounts a finished test, and React would report each
+// update that they cause. This hook is registered first, so it runs before that cleanup.
+afterEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+});
