@@ -2,7 +2,11 @@ import type { FakePhone, PhoneSettings } from '../fakes/fakePhone';
 
 export type PreviewOptions = Partial<PhoneSettings> & { apiUrl?: string; fontScale?: number };
 
-export type PreviewControl = { phone: FakePhone; pressNotification(index: number): void };
+export type PreviewControl = {
+  phone: FakePhone;
+  pressNotification(index: number): void;
+  openDeepLink(url: string): void;
+};
 
 declare global {
   interface Window {

@@ -1,6 +1,7 @@
 import './tabStorage';
 
 import { createRoot } from 'react-dom/client';
+import { Linking } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { geocodeService } from '../../src/services/geocode';
@@ -46,7 +47,11 @@ if (window.previewOptions?.fontScale !== undefined) {
 // On by default on a phone. Without it an inactive tab stays focusable.
 enableScreens();
 startTrackerSimulation(phone);
-window.previewControl = { phone, pressNotification: index => pressNotification(phone, index) };
+window.previewControl = {
+  phone,
+  pressNotification: index => pressNotification(phone, index),
+  openDeepLink: url => Linking.emit('url', { url }),
+};
 
 loadFonts().then(() => {
   createRoot(document.getElementById('root')!).render(<PreviewApp services={services} />);

@@ -39,3 +39,7 @@ export function setPhoneState(page: Page, state: Partial<PhoneState>): Promise<v
 export function pressNotification(page: Page, index: number): Promise<void> {
   return page.evaluate(value => window.previewControl.pressNotification(value), index);
 }
+
+export function openDeepLink(page: Page, url: string): Promise<void> {
+  return page.evaluate(value => window.previewControl.openDeepLink(value), url);
+}
