@@ -30,6 +30,20 @@ const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
+/** Values of `maxFontSizeMultiplier` for labels that share a row. Running text has no limit. */
+export const maxFontScales = { bar: 1.2, button: 1.3 } as const;
+
+/** Like the system's own titles, large variants grow less than running text. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.1,
+  headline: 1.2,
+  title: 1.35,
+};
+
+export function getMaxFontScale(variant: TextVariant): number | undefined {
+  return MAX_FONT_SCALE_BY_VARIANT[variant];
+}
+
 export function getTextStyle(
   variant: TextVariant,
   script: keyof typeof fontFamilies,

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colors, durationsMs, radius, spacing } from '../../theme';
+import { colors, durationsMs, maxFontScales, radius, spacing } from '../../theme';
 import { Text } from './Text';
 
 const PEAK_SCALE = 1.15;
@@ -32,6 +32,7 @@ export function CountBubble({ count, variant }: CountBubbleProps) {
       <Text
         variant={variant === 'tab' ? 'caption' : 'label'}
         weight="semiBold"
+        maxFontSizeMultiplier={maxFontScales.bar}
         color={variant === 'tab' ? 'textInverse' : 'primaryText'}
       >
         {count}

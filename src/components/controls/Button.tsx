@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type ColorName, colors, radius, sizes, spacing, tones } from '../../theme';
+import { type ColorName, colors, maxFontScales, radius, sizes, spacing, tones } from '../../theme';
 import { CountBubble } from '../base/CountBubble';
 import { Icon, type IconName } from '../base/Icon';
 import { joinLabels } from '../base/joinLabels';
@@ -44,7 +44,11 @@ export function Button({
   style,
 }: ButtonProps) {
   const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
-  const textVariant = size === 'compact' ? 'label' : 'subtitle';
+  const textProps = {
+    variant: size === 'compact' ? 'label' : 'subtitle',
+    color: foreground,
+    maxFontSizeMultiplier: maxFontScales.button,
+  } as const;
   const hasAmount = amount !== undefined;
   // With a count, the platform builds the name from the visible text.
   const defaultLabel = count === undefined ? joinLabels(label, amount) : undefined;
@@ -63,22 +67,17 @@ export function Button({
         style,
       ]}
     >
-      <View style={[styles.content, isLoading && styles.hidden]}>
+      <View style={[styles.content, hasAmount && styles.wrapping, isLoading && styles.hidden]}>
         {count !== undefined && <CountBubble count={count} variant="button" />}
         {icon && <Icon name={icon} color={foreground} />}
         <Text
-          variant={textVariant}
-          color={foreground}
+          {...textProps}
           align={hasAmount ? 'start' : 'center'}
           style={[styles.label, hasAmount && styles.labelBeforeAmount]}
         >
           {label}
         </Text>
-        {hasAmount && (
-          <Text variant={textVariant} color={foreground}>
-            {amount}
-          </Text>
-        )}
+        {hasAmount && <Text {...textProps}>{amount}</Text>}
       </View>
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />
@@ -99,6 +98,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   hidden: { opacity: 0 },
   label: { flexShrink: 1 },
   labelBeforeAmount: { flexGrow: 1 },

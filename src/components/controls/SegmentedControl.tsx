@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { colors, radius, shadows, sizes, spacing } from '../../theme';
+import { colors, maxFontScales, radius, shadows, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
@@ -18,8 +18,10 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  // Enlarged labels take the icons' space, then a second row, instead of breaking inside a word.
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" style={[styles.track, isTextEnlarged && styles.wrapping]}>
       {options.map(option => {
         const isSelected = option.value === value;
         const foreground = isSelected ? 'textPrimary' : 'textSecondary';
@@ -35,12 +37,13 @@ export function SegmentedControl<Value extends string>({
             <Animated.View
               style={[styles.segment, isSelected && styles.thumb, SELECTION_TRANSITION]}
             >
-              {option.icon && <Icon name={option.icon} color={foreground} />}
+              {option.icon && !isTextEnlarged && <Icon name={option.icon} color={foreground} />}
               <Text
                 variant="label"
                 weight={isSelected ? 'semiBold' : 'medium'}
                 color={foreground}
                 align="center"
+                maxFontSizeMultiplier={maxFontScales.button}
                 style={styles.label}
               >
                 {option.label}
@@ -54,7 +57,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.full, backgroundColor: colors.divider },
+  track: {
+    flexDirection: 'row',
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.divider,
+  },
+  wrapping: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
   segment: {
     flexGrow: 1,

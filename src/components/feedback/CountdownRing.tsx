@@ -54,7 +54,7 @@ export function CountdownRing({ remainingSeconds, totalSeconds }: CountdownRingP
           />
         </Svg>
       </View>
-      <Text variant="title" color={isUrgent ? 'error' : 'textPrimary'} maxFontSizeMultiplier={1.3}>
+      <Text variant="title" color={isUrgent ? 'error' : 'textPrimary'}>
         {`${remainingSeconds}\u00A0${t('units.second')}`}
       </Text>
     </View>

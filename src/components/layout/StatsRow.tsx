@@ -12,7 +12,7 @@ export function StatsRow({ stats }: { stats: readonly { value: string; label: st
         <Fragment key={label}>
           {index > 0 && <View style={styles.separator} />}
           <Column accessible isFlexible>
-            <Text variant="label" align="center">
+            <Text variant="label" align="center" numberOfLines={1} adjustsFontSizeToFit>
               {value}
             </Text>
             <Text variant="caption" weight="regular" color="textSecondary" align="center">

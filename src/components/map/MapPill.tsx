@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, colors, radius, shadows, sizes } from '../../theme';
+import { type ColorName, colors, maxFontScales, radius, shadows, sizes } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
@@ -18,7 +18,13 @@ export function MapPill({ label, icon, color, iconColor = color, onPress }: MapP
   const pill = (
     <View style={styles.pill}>
       {icon && <Icon name={icon} size={18} color={iconColor} />}
-      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.bar}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

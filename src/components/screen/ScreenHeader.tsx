@@ -8,6 +8,14 @@ import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
 import { Column, Row } from '../layout/Stack';
 
+const STACK_TITLE_PROPS = { variant: 'title', numberOfLines: 2 } as const;
+/** A tab's title is one word, which must shrink instead of breaking. */
+const TAB_TITLE_PROPS = {
+  variant: 'headline',
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+} as const;
+
 export function BackButton({ onPress, tone }: { onPress: () => void; tone?: Tone }) {
   const { t } = useTranslation();
   return (
@@ -50,7 +58,7 @@ export function ScreenHeader({
         <Column isFlexible>
           {overline ? <Text {...detailProps}>{overline}</Text> : null}
           {title ? (
-            <Text role="heading" variant={onBack ? 'title' : 'headline'} numberOfLines={2}>
+            <Text role="heading" {...(onBack ? STACK_TITLE_PROPS : TAB_TITLE_PROPS)}>
               {title}
             </Text>
           ) : null}

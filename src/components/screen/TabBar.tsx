@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, sizes, spacing } from '../../theme';
+import { colors, maxFontScales, radius, sizes, spacing } from '../../theme';
 import { CountBubble } from '../base/CountBubble';
 import { Icon, type IconName } from '../base/Icon';
 import { joinLabels } from '../base/joinLabels';
@@ -9,8 +9,6 @@ import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 
 const ICON_SIZE = 24;
-// Four labels share the width, so they cannot follow the largest system text sizes.
-const MAX_LABEL_SCALE = 1.2;
 
 /** Returns a `tabBarIcon` option. */
 export function createTabIcon(icon: IconName, selectedIcon: IconName) {
@@ -59,7 +57,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               variant="caption"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={maxFontScales.bar}
             >
               {title}
             </Text>

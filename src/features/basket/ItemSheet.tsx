@@ -107,7 +107,7 @@ export function ItemSheet({ isOpen, onClose, item, line, onSubmit }: ItemSheetPr
         footer={footer}
       >
         <Column gap="xs">
-          <Row gap="md" align="flex-start">
+          <Row gap="md" align="flex-start" isWrapping>
             <Text role="heading" variant="title" style={styles.name}>
               {item.name}
             </Text>
@@ -141,6 +141,6 @@ export function ItemSheet({ isOpen, onClose, item, line, onSubmit }: ItemSheetPr
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexBasis: '50%' },
   submitButton: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ManagedRestaurant } from '../../api/generated';
 import { Row, Switch, Text } from '../../components';
+import { maxFontScales } from '../../theme';
 import { showErrorToast } from '../session/showErrorToast';
 import { useUpdateRestaurantSettings } from './myRestaurantQueries';
 
@@ -12,7 +13,11 @@ export function OpenToggle({ restaurant }: { restaurant: ManagedRestaurant }) {
   const isOpen = isSwitchedOn && !restaurant.isSuspended;
   return (
     <Row gap="md">
-      <Text variant="label" color={isOpen ? 'success' : 'textSecondary'}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={maxFontScales.bar}
+        color={isOpen ? 'success' : 'textSecondary'}
+      >
         {t(isOpen ? 'toggle.open' : 'toggle.closed')}
       </Text>
       <Switch

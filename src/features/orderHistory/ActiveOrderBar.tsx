@@ -5,10 +5,12 @@ import type { OrderRead } from '../../api/generated';
 import { Column, Icon, IconCircle, SlideIn, Text, Touchable } from '../../components';
 import { isolateText } from '../../i18n';
 import { useAppNavigation } from '../../lib/navigation';
-import { colors, radius, shadows, spacing } from '../../theme';
+import { colors, maxFontScales, radius, shadows, spacing } from '../../theme';
 import { STATUS_ICONS } from '../tracking/orderProgress';
 import { useOrderTexts } from '../tracking/useOrderTexts';
 import { useCustomerOrders } from './useCustomerOrders';
+
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.bar };
 
 function OrderBar({ order, activeCount }: { order: OrderRead; activeCount: number }) {
   const { t } = useTranslation('orderHistory');
@@ -29,10 +31,10 @@ function OrderBar({ order, activeCount }: { order: OrderRead; activeCount: numbe
     <Touchable onPress={openOrders} style={styles.bar}>
       <IconCircle icon={STATUS_ICONS[order.status]} tone="filled" />
       <Column isFlexible>
-        <Text variant="label" color="textInverse" numberOfLines={1}>
+        <Text variant="label" color="textInverse" {...LINE_PROPS}>
           {isSingle ? headline : t('activeCount', { count: activeCount })}
         </Text>
-        <Text variant="bodySmall" color="textInverseSecondary" numberOfLines={1}>
+        <Text variant="bodySmall" color="textInverseSecondary" {...LINE_PROPS}>
           {order.isLookingForCourier && isSingle ? restaurant : `${timing} · ${restaurant}`}
         </Text>
       </Column>

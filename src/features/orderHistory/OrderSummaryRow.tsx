@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { OrderRead } from '../../api/generated';
 import { usePhotoUrl } from '../../api/usePhotoUrl';
 import { Column, Row, Text, Thumbnail } from '../../components';
@@ -17,16 +19,16 @@ export function OrderSummaryRow({ order, detail }: { order: OrderRead; detail: s
     <Row gap="md">
       <RestaurantThumbnail order={order} />
       <Column isFlexible gap="xs">
-        <Row align="flex-start">
-          <Column isFlexible>
+        <Row align="flex-start" isWrapping>
+          <Column style={styles.text}>
             <Text variant="label" numberOfLines={2}>
               {order.restaurant.name}
             </Text>
           </Column>
           <Text variant="label">{format.money(order.totalMad)}</Text>
         </Row>
-        <Row>
-          <Column isFlexible>
+        <Row isWrapping>
+          <Column style={styles.text}>
             <Text variant="bodySmall" color="textSecondary">
               {detail}
             </Text>
@@ -37,3 +39,8 @@ export function OrderSummaryRow({ order, detail }: { order: OrderRead; detail: s
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the price or the badge moves to the next line.
+  text: { flexGrow: 1, flexBasis: '50%' },
+});
