@@ -27,9 +27,11 @@ export function bindNetwork(phone: FakePhone): void {
   window.addEventListener('offline', () => phone.setState({ isOnline: false }));
 }
 
-/** The bottom sheet's text field calls this function on blur, and react-native-web lacks it. */
+/** React Native has this function, and react-native-web lacks it. */
 export function defineFocusedInputGetter(): void {
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
 }
 
 /** A browser scrolls a view with `overflow: hidden` to show a focused element. A phone never does. */

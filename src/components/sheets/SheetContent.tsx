@@ -50,6 +50,7 @@ export function SheetContent({
   const isMotionReduced = useReducedMotion();
   useAnnouncement(title);
 
+  const revealInput = () => revealFocusedInput(scrollViewRef.current, paddingBottom);
   const scrollToInitialOffset = useEffectEvent(() => {
     if (initialScrollOffset > 0) {
       scrollViewRef.current?.scrollTo({ y: initialScrollOffset, animated: !isMotionReduced });
@@ -65,10 +66,10 @@ export function SheetContent({
     <BottomSheetScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={() => revealFocusedInput(scrollViewRef.current, paddingBottom)}
+      onLayout={revealInput}
     >
       {cover ?? <SheetHandle />}
-      <Column gap="lg" style={[styles.body, { paddingBottom }]}>
+      <Column gap="lg" onFocus={revealInput} style={[styles.body, { paddingBottom }]}>
         {!isTitleHidden && (
           <Row gap="md">
             {titleStart}
