@@ -5,7 +5,8 @@ import { Banner } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
 import { useServices } from '../../services/ServicesContext';
 import { useAlertSettings } from '../alerts/useAlertSettings';
-import { useIsAlwaysRefused, useOpenAppSettings } from './locationPermissions';
+import { useIsAlwaysRefused } from './locationPermissions';
+import { PermissionBanner } from './PermissionBanner';
 
 /** The one message that matters most for the courier's availability. */
 export function StatusBanner({ courier }: { courier: CourierRead }) {
@@ -13,20 +14,11 @@ export function StatusBanner({ courier }: { courier: CourierRead }) {
   const navigation = useAppNavigation();
   const { notifier } = useServices();
   const isRefused = useIsAlwaysRefused();
-  const openAppSettings = useOpenAppSettings();
   const { data: alertSettings } = useAlertSettings();
   const { online: isOnline, offlineReason } = courier;
 
   if (isRefused) {
-    const action = { label: t('permission.settings'), onPress: openAppSettings };
-    return (
-      <Banner
-        tone="error"
-        icon="map-marker-off-outline"
-        message={t('permission.banner')}
-        action={action}
-      />
-    );
+    return <PermissionBanner />;
   }
   if (courier.isSuspended) {
     return <Banner tone="warning" message={t('availability.suspendedDuringDelivery')} />;

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createCourier,
@@ -130,6 +130,18 @@ test('says that the order was reassigned when a step finds it gone', async () =>
   await pressButton('Picked up');
 
   expect(await screen.findByText('This delivery is no longer yours')).toBeOnTheScreen();
+});
+
+test('names the revoked permission that cost the courier the job', async () => {
+  const { api, queryClient } = await renderDelivery(createDelivery(), {
+    phone: { whenInUsePermission: 'blocked' },
+  });
+  await screen.findByRole('button', { name: 'Picked up' });
+  api.stub({ 'GET /orders/:id': replyWithError('not_found', 404) });
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText(/^You cannot be online unless/)).toBeOnTheScreen();
 });
 
 test('lets a staff driver deliver with location denied', async () => {

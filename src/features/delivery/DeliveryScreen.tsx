@@ -13,6 +13,8 @@ import {
   SkeletonList,
 } from '../../components';
 import type { ScreenProps } from '../../lib/navigation';
+import { useIsAlwaysRefused } from '../courier/locationPermissions';
+import { PermissionBanner } from '../courier/PermissionBanner';
 import { useOrder } from '../orders/useOrder';
 import { ActiveDelivery } from './ActiveDelivery';
 import { CompletedDelivery } from './CompletedDelivery';
@@ -28,6 +30,8 @@ export function DeliveryScreen({ route, navigation }: ScreenProps<'Delivery'>) {
   const order = query.data ?? deliveries.find(({ id }) => id === orderId);
   // The server hides an order from a driver who was replaced.
   const isReassigned = hasErrorCode(query.error, 'not_found');
+  // A revoked permission puts a courier offline, which releases the job.
+  const isPermissionLost = useIsAlwaysRefused() && order?.dispatch === 'platform';
 
   if (order && !isReassigned) {
     return order.isActive ? (
@@ -59,6 +63,7 @@ export function DeliveryScreen({ route, navigation }: ScreenProps<'Delivery'>) {
       </ScreenContent>
       {isReassigned && (
         <ScreenFooter>
+          {isPermissionLost && <PermissionBanner />}
           <Button size="large" {...exitAction} />
         </ScreenFooter>
       )}
