@@ -59,8 +59,8 @@ class ApiClient:
                 response = await self._http.request(
                     method, path, json=body or None, headers=headers
                 )
-            except httpx2.TransportError:
-                self._counts["Requests without a response"] += 1
+            except httpx2.TransportError as error:
+                self._counts[f"Requests failed with {type(error).__name__}"] += 1
             else:
                 self._counts[f"Responses {response.status_code}"] += 1
                 if method != "GET" and self.random.random() < LOST_RESPONSE_PROBABILITY:

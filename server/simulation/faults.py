@@ -10,7 +10,7 @@ import psutil
 from houma.clock import get_current_time
 
 REDIS_OUTAGE_SECONDS = 30
-RECOVERY_TIMEOUT_SECONDS = 120
+RECOVERY_TIMEOUT_SECONDS = 300
 CHECK_INTERVAL_SECONDS = 0.5
 
 

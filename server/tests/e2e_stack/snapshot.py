@@ -17,12 +17,12 @@ def save_snapshot(engine):
 
 
 def restore_snapshot(engine):
+    statements = [
+        f"DELETE FROM {name}; INSERT INTO {name} ({list_stored_columns(table)}) "
+        f"OVERRIDING SYSTEM VALUE SELECT * FROM snapshot.{name}"
+        for name, table in metadata.tables.items()
+    ]
     with engine.begin() as connection:
         # Suspends foreign keys and triggers, so the order of the tables does not matter.
         connection.exec_driver_sql("SET LOCAL session_replication_role = replica")
-        for name, table in metadata.tables.items():
-            connection.exec_driver_sql(f"DELETE FROM {name}")
-            connection.exec_driver_sql(
-                f"INSERT INTO {name} ({list_stored_columns(table)}) OVERRIDING SYSTEM VALUE "
-                f"SELECT * FROM snapshot.{name}"
-            )
+        connection.exec_driver_sql("; ".join(statements))
