@@ -72,6 +72,16 @@ test('updates the token without restarting when started twice', async () => {
   expect(state.http.headers).toEqual({ Authorization: 'Bearer token-2' });
 });
 
+test('registers the native listeners again when started after the activity was destroyed', async () => {
+  const { tracker } = launchTracker();
+  await tracker.startTracking(OPTIONS);
+  const ready = jest.spyOn(BackgroundGeolocation, 'ready');
+
+  await tracker.startTracking(OPTIONS);
+
+  expect(ready).toHaveBeenCalledWith(expect.objectContaining({ reset: false }));
+});
+
 test('discards the token and the queued fixes on stop', async () => {
   const { state, tracker } = launchTracker(RUNNING_STATE);
 

@@ -11,6 +11,11 @@ function convertToFix({ coords: { latitude, longitude, heading = -1 } }: Locatio
   return { lat: latitude, lng: longitude, heading: heading < 0 ? null : heading };
 }
 
+/** `reset: false` keeps the URL and token of a delivery that outlived the previous process. */
+async function prepareLibrary(): Promise<void> {
+  await BackgroundGeolocation.ready({ ...createIdleConfig(), reset: false });
+}
+
 /** A persisted fix joins the native upload queue. */
 function recordForegroundFix(): void {
   if (AppState.currentState === 'active') {
@@ -57,14 +62,15 @@ export function createLocationTracker(locationService: LocationService): Locatio
     }
   });
   enqueueOperation(async () => {
-    // `reset: false` keeps the URL and token of a delivery that outlived the previous process.
-    await BackgroundGeolocation.ready({ ...createIdleConfig(), reset: false });
+    await prepareLibrary();
     await discardDeliveryDataIfStopped();
   }).catch(console.error);
 
   return {
     startTracking: options =>
       enqueueOperation(async () => {
+        // Android drops the library's listeners with the activity, which this module can outlive.
+        await prepareLibrary();
         const hasAlwaysPermission = (await locationService.checkPermission('always')) === 'granted';
         const { enabled, isMoving } = await BackgroundGeolocation.setConfig(
           createTrackingConfig(options, hasAlwaysPermission),
