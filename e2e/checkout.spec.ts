@@ -166,3 +166,20 @@ test('a lost response, a restart and Retry give exactly one order', async ({
   await page.getByRole('tab', { name: 'Basket' }).click();
   await expect(page.getByText('Your basket is empty')).toBeVisible();
 });
+
+test('double taps add one item and place no order', async ({ openPhone, restaurant, customer }) => {
+  const page = await openPhone({ user: customer });
+  await addToBasket(page, restaurant.name, []);
+  await page.getByRole('button', { name: 'Harira' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Add/ }).dblclick({ delay: 50 });
+  // The first visit caches the addresses, so that the second opens with "Place order" enabled.
+  await openCheckout(page);
+  await expect(getPlaceOrderButton(page)).toBeEnabled();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('button', { name: /^Checkout/ }).dblclick({ delay: 50 });
+
+  await getPlaceOrderButton(page).click({ trial: true });
+  await expect(getPlaceOrderButton(page)).toContainText('22.00');
+  expect(await listOrders(customer)).toEqual([]);
+});

@@ -5,6 +5,7 @@ export { joinLabels } from './base/joinLabels';
 export { SlideIn } from './base/SlideIn';
 export { Text } from './base/Text';
 export { Touchable } from './base/Touchable';
+export { TouchBlocker } from './base/TouchBlocker';
 export { Avatar } from './brand/Avatar';
 export { BrandGradient } from './brand/BrandGradient';
 export { Illustration } from './brand/Illustration';

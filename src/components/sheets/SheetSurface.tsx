@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, durationsMs, opacities, radius, spacing } from '../../theme';
 import { getBottomPadding } from '../screen/useBottomInset';
+import { TouchBlocker } from '../base/TouchBlocker';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useIsTopSheet } from './SheetProvider';
 
@@ -93,7 +94,7 @@ export function SheetSurface({ isOpen, onClose, content }: SheetSurfaceProps) {
       aria-modal={isTopSheet}
       aria-hidden={!isTopSheet}
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, !isOpen && styles.inactive]}
+      style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
         <Pressable
@@ -129,12 +130,13 @@ export function SheetSurface({ isOpen, onClose, content }: SheetSurfaceProps) {
           />
         </NativeSheet>
       </FooterContext>
+      {/* The second tap of a double tap must reach neither the closing sheet nor the screen. */}
+      {!isOpen && <TouchBlocker />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  inactive: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.surfaceInverse },
   sheet: {
     overflow: 'hidden',

@@ -6,6 +6,7 @@ import { Banner, Button, ScreenFooter } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
 import { useFormat } from '../../lib/useFormat';
 import { BlockerNotice } from './BlockerNotice';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { isOutcomeUnknown } from './submitOrder';
 import type { Checkout } from './useCheckout';
 
@@ -60,6 +61,7 @@ export function CheckoutFooter({ checkout, error, isPending, onSubmit }: Checkou
         isDisabled={!isPending && (blocker !== null || isAwaitingAddresses)}
         onPress={onSubmit}
       />
+      <DoubleTapGuard />
     </ScreenFooter>
   );
 }
