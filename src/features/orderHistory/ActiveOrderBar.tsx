@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { OrderRead } from '../../api/generated';
-import { Column, Icon, IconCircle, SlideIn, Text, Touchable } from '../../components';
-import { isolateText } from '../../i18n';
+import { Column, Icon, IconCircle, Row, SlideIn, Text, Touchable } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
 import { colors, maxFontScales, radius, shadows, spacing } from '../../theme';
 import { STATUS_ICONS } from '../tracking/orderProgress';
@@ -11,12 +10,16 @@ import { useOrderTexts } from '../tracking/useOrderTexts';
 import { useCustomerOrders } from './useCustomerOrders';
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.bar };
+const DETAIL_PROPS = {
+  ...LINE_PROPS,
+  variant: 'bodySmall',
+  color: 'textInverseSecondary',
+} as const;
 
 function OrderBar({ order, activeCount }: { order: OrderRead; activeCount: number }) {
   const { t } = useTranslation('orderHistory');
   const navigation = useAppNavigation();
   const { headline, timing } = useOrderTexts(order);
-  const restaurant = isolateText(order.restaurant.name);
   const isSingle = activeCount === 1;
 
   function openOrders() {
@@ -34,9 +37,14 @@ function OrderBar({ order, activeCount }: { order: OrderRead; activeCount: numbe
         <Text variant="label" color="textInverse" {...LINE_PROPS}>
           {isSingle ? headline : t('activeCount', { count: activeCount })}
         </Text>
-        <Text variant="bodySmall" color="textInverseSecondary" {...LINE_PROPS}>
-          {order.isLookingForCourier && isSingle ? restaurant : `${timing} · ${restaurant}`}
-        </Text>
+        <Row gap="xs">
+          {!(order.isLookingForCourier && isSingle) && (
+            <Text {...DETAIL_PROPS}>{`${timing} ·`}</Text>
+          )}
+          <Text {...DETAIL_PROPS} style={styles.restaurant}>
+            {order.restaurant.name}
+          </Text>
+        </Row>
       </Column>
       <Icon name="chevron-right" size={24} color="textInverse" />
     </Touchable>
@@ -66,4 +74,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceInverse,
     boxShadow: shadows.floating,
   },
+  restaurant: { flex: 1 },
 });
