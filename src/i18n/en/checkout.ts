@@ -4,7 +4,7 @@ export const checkout: Catalog<'checkout'> = {
   title: 'Checkout',
   placeOrder: 'Place order',
   totalToPay: 'Total to pay',
-  placed: 'Order no.\u00A0{{number}} placed.',
+  placed: 'Order #{{number}} placed.',
   switchToPickup: 'Switch to pickup',
   viewOrders: 'View',
   signInPrompt: 'Sign in to order. Your basket is kept.',
