@@ -36,6 +36,12 @@ api_router = APIRouter(
     responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
 )
 
+# Routers are tried in order, so those with the most frequent requests come first.
+api_router.include_router(restaurants_router)
+api_router.include_router(menus_router)
+api_router.include_router(couriers_router)
+api_router.include_router(orders_router)
+
 # Sign-in, users, addresses, sockets and health
 api_router.include_router(auth_router)
 api_router.include_router(users_router)
@@ -43,19 +49,15 @@ api_router.include_router(addresses_router)
 api_router.include_router(sockets_router)
 api_router.include_router(health_router)
 
-# Restaurants and menus
+# Restaurant management
 api_router.include_router(zone_suggestion_router)
-api_router.include_router(restaurants_router)
 api_router.include_router(restaurant_staff_router)
 api_router.include_router(team_router)
-api_router.include_router(menus_router)
 api_router.include_router(menu_editor_router)
 api_router.include_router(photos_router)
 
-# Orders, couriers and dispatch
-api_router.include_router(orders_router)
+# Order handling and dispatch
 api_router.include_router(staff_orders_router)
-api_router.include_router(couriers_router)
 api_router.include_router(dispatch_router)
 api_router.include_router(fulfillment_router)
 

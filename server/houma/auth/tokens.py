@@ -1,6 +1,7 @@
+from contextlib import suppress
 from dataclasses import dataclass
-from datetime import timedelta
-from functools import cache
+from datetime import UTC, datetime, timedelta
+from functools import cache, lru_cache
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
@@ -17,6 +18,7 @@ from houma.users.models import Role, User
 
 TOKEN_LIFETIME = timedelta(days=30)
 TOKEN_ALGORITHM = "HS256"
+MAX_CACHED_TOKEN_COUNT = 10_000
 
 SELECT_SESSION_USER = (
     select(User.id, User.roles)
@@ -37,6 +39,7 @@ class Principal:
 class TokenClaims(NamedTuple):
     user_id: UUID
     auth_session_id: UUID
+    expires_at: datetime
 
 
 @cache
@@ -64,13 +67,21 @@ def issue_token(
     return jwt.encode(claims, load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
 
 
+# A phone sends one token with every request. A refused token raises, and so is never cached.
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
+def verify_token(secret_key: SecretStr, token: str) -> TokenClaims:
+    claims = jwt.decode(token, load_signing_key(secret_key), [TOKEN_ALGORITHM])
+    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["jti"]), expires_at)
+
+
 def decode_token(settings: Settings, token: str) -> TokenClaims:
     """Check the signature and the expiry, but not whether the token is revoked."""
-    try:
-        claims = jwt.decode(token, load_signing_key(settings.secret_key), [TOKEN_ALGORITHM])
-    except jwt.InvalidTokenError:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid or expired") from None
-    return TokenClaims(UUID(claims["sub"]), UUID(claims["jti"]))
+    with suppress(jwt.InvalidTokenError):
+        claims = verify_token(settings.secret_key, token)
+        if claims.expires_at > get_current_time():
+            return claims
+    raise ApiError(ErrorCode.UNAUTHENTICATED, "token is invalid or expired")
 
 
 def authenticate_token(session: Session, settings: Settings, token: str) -> Principal:

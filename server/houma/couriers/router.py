@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from houma.auth.dependencies import CurrentUser
 from houma.couriers.models import Courier
@@ -13,6 +13,7 @@ from houma.couriers.schemas import (
 from houma.couriers.service import submit_application, update_position
 from houma.couriers.views import build_courier_state
 from houma.geometry import Coordinate
+from houma.responses import build_json_response
 from houma.runtime import AppRuntime
 
 router = APIRouter(prefix="/couriers/me", tags=["couriers"])
@@ -39,9 +40,9 @@ def update_courier_position(runtime: AppRuntime, user: CurrentUser, body: Positi
         return build_courier_state(session, courier)
 
 
-@router.post("/pings")
-def upload_pings(runtime: AppRuntime, user: CurrentUser, body: PingBatch) -> PingResponse:
+@router.post("/pings", response_model=PingResponse)
+def upload_pings(runtime: AppRuntime, user: CurrentUser, body: PingBatch) -> Response:
     """Open to staff drivers too. Without an active delivery, it tells the tracker to stop."""
     with runtime.begin_transaction(is_single_statement=True) as session:
         is_tracking = record_pings(session, user.id, body)
-    return PingResponse(commands=[] if is_tracking else [["stop"]])
+    return build_json_response(PingResponse(commands=[] if is_tracking else [["stop"]]))

@@ -3,13 +3,15 @@ from enum import StrEnum
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from houma.notifications.outbox import Push, queue_push
 from houma.users.models import Language, Role, User
 
-SELECT_LANGUAGES = select(User.id, User.language).where(User.id.in_(bindparam("user_ids")))
+SELECT_LANGUAGES = select(User.id, User.language).where(
+    User.id == any_(bindparam("user_ids", type_=ARRAY(Uuid)))
+)
 
 
 class PushType(StrEnum):

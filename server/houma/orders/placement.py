@@ -4,9 +4,9 @@ import hashlib
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, or_, select
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy import Uuid, any_, bindparam, case, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.orm import Session, load_only
 
 from houma.clock import get_current_time
 from houma.errors import ApiError, ErrorCode
@@ -31,8 +31,21 @@ SELECT_ACTIVE_OR_KEYED_ORDERS = select(Order.id, Order.idempotency_key, Order.re
     Order.customer_id == bindparam("customer_id"),
     or_(Order.completed_at.is_(None), Order.idempotency_key == bindparam("idempotency_key")),
 )
-SELECT_ITEMS = select(MenuItem).where(
-    MenuItem.restaurant_id == bindparam("restaurant_id"), MenuItem.id.in_(bindparam("item_ids"))
+SELECT_ITEMS = (
+    select(MenuItem)
+    .options(
+        load_only(
+            MenuItem.name,
+            MenuItem.price_mad,
+            MenuItem.available,
+            MenuItem.options,
+            MenuItem.photo_id,
+        )
+    )
+    .where(
+        MenuItem.restaurant_id == bindparam("restaurant_id"),
+        MenuItem.id == any_(bindparam("item_ids", type_=ARRAY(Uuid))),
+    )
 )
 ALLOCATE_ORDER_NUMBER = (
     insert(OrderCounter)

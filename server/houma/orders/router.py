@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Header, Query
+from fastapi import APIRouter, Header, Query, Response
 
 from houma.auth.dependencies import CurrentUser
 from houma.orders.access import require_capacities
@@ -12,6 +12,7 @@ from houma.orders.queries import get_order_or_raise, list_active_orders, list_cu
 from houma.orders.schemas import OrderList, OrderListState, OrderLookup, OrderPage, OrderRead
 from houma.orders.views import build_order_read
 from houma.pagination import CursorParameter
+from houma.responses import build_json_response
 from houma.runtime import AppRuntime
 from houma.schemas import IDEMPOTENCY_KEY_PATTERN
 from houma.users.models import Role
@@ -19,15 +20,16 @@ from houma.users.models import Role
 router = APIRouter(tags=["orders"])
 
 
-@router.post("/orders", status_code=201)
+@router.post("/orders", status_code=201, response_model=OrderRead)
 def create_order(
     runtime: AppRuntime,
     user: CurrentUser,
     body: OrderCreate,
     key: Annotated[str, Header(alias="Idempotency-Key", pattern=IDEMPOTENCY_KEY_PATTERN)],
-) -> OrderRead:
+) -> Response:
     with runtime.begin_transaction() as session:
-        return build_order_read(place_order(session, user.id, key, body), Actor.CUSTOMER)
+        order = build_order_read(place_order(session, user.id, key, body), Actor.CUSTOMER)
+    return build_json_response(order, status_code=201)
 
 
 @router.get("/orders")

@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 from houma.clock import get_current_time
 from houma.errors import ApiError, ErrorCode, NotFoundError
 from houma.geometry import Coordinate
+from houma.responses import build_json_response
 from houma.restaurants.discovery import find_restaurants
 from houma.restaurants.models import Restaurant
 from houma.restaurants.parameters import RestaurantId
@@ -25,8 +26,7 @@ def list_restaurants(
 ) -> Response:
     with runtime.open_read_session() as session:
         page = find_restaurants(session.connection(), filters)
-    # A returned model would be validated again, in a second trip through the thread pool.
-    return Response(page.model_dump_json(), media_type="application/json")
+    return build_json_response(page)
 
 
 @router.get("/{restaurantId}")

@@ -44,6 +44,14 @@ def test_token_lasts_thirty_days(client, customer, clock, age_days, expected_sta
     assert get_profile(client, customer.token).status_code == expected_status
 
 
+def test_token_expires_after_its_signature_was_cached(client, customer, clock):
+    assert client.get("/users/me", headers=customer.headers).status_code == 200
+
+    clock.shift(timedelta(days=31))
+
+    assert client.get("/users/me", headers=customer.headers).status_code == 401
+
+
 def test_token_with_another_signature_is_refused(client, customer, second_token):
     token = f"{customer.token.rpartition('.')[0]}.{second_token.rpartition('.')[2]}"
 

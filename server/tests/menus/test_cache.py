@@ -1,7 +1,8 @@
 from fastapi.testclient import TestClient
 
 from houma.app import create_app
-from tests.factories import create_item, update_row
+from houma.menus.models import RenderedMenu
+from tests.factories import create_item, load_row, update_row
 from tests.restaurants.requests import send_as_owner
 
 
@@ -26,6 +27,15 @@ def test_edit_shows_at_once_on_another_worker(client, runtime, restaurant):
 
         menu = get_menu(other_worker, restaurant, etag).json()
     assert menu["categories"][0]["items"][0]["priceMad"] == 22
+
+
+def test_stored_menu_equals_the_first_response(client, restaurant):
+    create_item(restaurant, name="طاجين")
+
+    first_response = get_menu(client, restaurant)
+
+    assert load_row(RenderedMenu, restaurant.id) is not None
+    assert get_menu(client, restaurant).content == first_response.content
 
 
 def test_suspension_hides_a_cached_menu(client, restaurant):
