@@ -8,6 +8,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import type { ApiError } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
@@ -55,12 +56,26 @@ export function useAdminMutation<Variables>(
 ): UseMutationResult<unknown, ApiError, Variables> {
   const queryClient = useQueryClient();
   const refetchQueries = () => queryClient.invalidateQueries({ queryKey: [ADMIN_KEY] });
-  return useMutation({
+  // `isPending` disables a button only at the next render, which a double tap can precede.
+  const isRequestPendingRef = useRef(false);
+  const mutation = useMutation<unknown, ApiError, Variables>({
     mutationFn: sendRequest,
     onSuccess: refetchQueries,
     // A refusal usually means that the data has changed. The error does not wait for the refetch.
     onError: () => void refetchQueries(),
+    onSettled: () => {
+      isRequestPendingRef.current = false;
+    },
   });
+  return {
+    ...mutation,
+    mutate: (...parameters) => {
+      if (!isRequestPendingRef.current) {
+        isRequestPendingRef.current = true;
+        mutation.mutate(...parameters);
+      }
+    },
+  };
 }
 
 export function useAdminOverview(): UseQueryResult<AdminOverview> {

@@ -96,7 +96,7 @@ export function ZoneEditorScreen({ route, navigation }: ScreenProps<'ZoneEditor'
         )}
         <Button
           label={t('zones.save')}
-          isLoading={save.isPending}
+          isLoading={save.isPending || save.isSuccess}
           isDisabled={localityText === null}
           onPress={handleSubmit(values => save.mutate(values, { onSuccess: finishSave }))}
           style={styles.save}
