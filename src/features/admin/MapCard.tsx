@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 
 const SINGLE_POINT_SPAN_KM = 0.8;
 
-export type MapPoint = Coordinate & { kind: ComponentProps<typeof MapMarker>['kind'] };
+type MapPoint = Coordinate & { kind: ComponentProps<typeof MapMarker>['kind'] };
 
 type MapCardProps = { points: [MapPoint, ...MapPoint[]]; children: ReactNode };
 

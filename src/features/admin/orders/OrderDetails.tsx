@@ -7,7 +7,7 @@ import { OrderBill } from '../../orders/OrderBill';
 import { OrderReasonBanner } from '../../orders/OrderReasonBanner';
 import { OrderStatusHistory } from '../../orders/OrderStatusHistory';
 import { ContactRow } from '../ContactRow';
-import { MapCard, type MapPoint } from '../MapCard';
+import { MapCard } from '../MapCard';
 import { useTimeAgo } from '../useTimeAgo';
 import { ATTENTION_ICONS } from './AttentionBadges';
 
@@ -44,31 +44,27 @@ function OrderContacts({ order, customerId }: Pick<AdminOrderRead, 'order' | 'cu
   );
 }
 
+/** An administrator receives neither the exact address nor the courier's position. */
 function OrderMap({ order }: { order: OrderRead }) {
   const { t } = useTranslation('admin');
   const formatTimeAgo = useTimeAgo();
-  const { restaurant, courierPosition, courierLastSeenAt } = order;
-  const destination = order.addressSnapshot ?? order.dropArea;
-  if (destination === null) {
+  const { restaurant, dropArea, courierLastSeenAt } = order;
+  if (dropArea === null) {
     return null;
   }
-  const courierPoints: MapPoint[] = courierPosition
-    ? [{ ...courierPosition, kind: 'courier' }]
-    : [];
   return (
     <MapCard
       points={[
         { ...restaurant, kind: 'restaurant' },
-        { ...destination, kind: 'destination' },
-        ...courierPoints,
+        { ...dropArea, kind: 'destination' },
       ]}
     >
       <ListRow
-        title={destination.text}
+        title={dropArea.text}
         subtitle={
-          order.isActive && courierLastSeenAt
+          courierLastSeenAt
             ? t('orders.lastSeen', { timeAgo: formatTimeAgo(courierLastSeenAt) })
-            : order.addressSnapshot?.details
+            : undefined
         }
       />
     </MapCard>
