@@ -1,5 +1,6 @@
 """The Celery application. Deadlines are columns, so a lost task only delays the next sweep."""
 
+import ssl
 from collections.abc import Callable
 from datetime import datetime
 
@@ -45,6 +46,9 @@ def create_worker(settings: Settings, services: Services) -> Celery:
         broker_transport_options={"global_keyprefix": f"{settings.redis_prefix}:"},
         task_ignore_result=True,
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Without this option, Celery accepts any certificate.
+        worker.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     for task, interval_seconds in PERIODIC_TASKS:
         register_periodic_task(worker, runtime, task, interval_seconds)
     return worker
