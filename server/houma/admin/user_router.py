@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from houma.admin import users
+from houma.admin import bans, users
 from houma.admin.parameters import UserId
 from houma.admin.review import Decision
 from houma.admin.schemas import AdminCourierPage, AdminReason, AdminUserRead
@@ -56,10 +56,10 @@ def get_admin_user(runtime: AppRuntime, user_id: UserId) -> AdminUserRead:
 @router.post("/users/{userId}/ban", status_code=204)
 def ban_user(runtime: AppRuntime, admin: CurrentAdmin, user_id: UserId, body: AdminReason) -> None:
     with runtime.begin_transaction() as session:
-        users.impose_ban(session, admin, user_id, body.reason)
+        bans.impose_ban(session, admin, user_id, body.reason)
 
 
 @router.post("/users/{userId}/unban", status_code=204)
 def unban_user(runtime: AppRuntime, admin: CurrentAdmin, user_id: UserId) -> None:
     with runtime.begin_transaction() as session:
-        users.lift_ban(session, admin, user_id)
+        bans.lift_ban(session, admin, user_id)

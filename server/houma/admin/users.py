@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import select, tuple_
 from sqlalchemy.orm import Session, joinedload
 
-from houma.accounts.activity import list_active_order_ids, withdraw_courier
 from houma.admin.audit import record_action
+from houma.admin.bans import list_blocking_order_ids
 from houma.admin.models import AuditAction
 from houma.admin.review import Decision, announce_decision, apply_decision
 from houma.admin.schemas import (
@@ -16,13 +16,10 @@ from houma.admin.schemas import (
     AdminUserRead,
     AdminUserSummary,
 )
-from houma.auth.sessions import end_all_sessions
 from houma.auth.tokens import Principal
-from houma.clock import get_current_time
 from houma.couriers.models import Courier, OfflineReason
 from houma.couriers.service import lock_courier, queue_courier_update
 from houma.dispatch.availability import put_courier_offline
-from houma.errors import ApiError, ErrorCode
 from houma.pagination import PAGE_SIZE, TIME_CURSOR
 from houma.restaurants.models import Restaurant, RestaurantMember
 from houma.users.models import Role, Verification
@@ -46,7 +43,7 @@ def build_user_response(session: Session, user_id: UUID) -> AdminUserRead:
         **dict(AdminUserSummary.model_validate(user)),
         courier=AdminCourierRead.model_validate(courier) if courier else None,
         restaurant=AdminRestaurantSummary.model_validate(restaurant) if restaurant else None,
-        active_order_ids=list_active_order_ids(session, user_id),
+        active_order_ids=list_blocking_order_ids(session, user_id),
     )
 
 
@@ -90,24 +87,3 @@ def review_courier(
     # A rejected applicant has no courier role for the app to open.
     role = Role.COURIER if Role.COURIER in user.roles else Role.CUSTOMER
     announce_decision(session, decision, [user_id], role)
-
-
-def impose_ban(session: Session, admin: Principal, user_id: UUID, reason: str) -> None:
-    user = lock_user_or_raise(session, user_id)
-    if Role.ADMIN in user.roles:
-        raise ApiError(ErrorCode.BAN_ADMIN, f"user {user_id} is an administrator")
-    if user.banned_at is not None:
-        return
-    withdraw_courier(session, user_id)
-    if list_active_order_ids(session, user_id):
-        raise ApiError(ErrorCode.BAN_ACTIVE_ORDER, f"user {user_id} has an active order")
-    user.banned_at = get_current_time()
-    end_all_sessions(session, user_id)
-    record_action(session, admin, AuditAction.USER_BANNED, user_id=user_id, reason=reason)
-
-
-def lift_ban(session: Session, admin: Principal, user_id: UUID) -> None:
-    user = lock_user_or_raise(session, user_id)
-    if user.banned_at is not None:
-        user.banned_at = None
-        record_action(session, admin, AuditAction.USER_UNBANNED, user_id=user_id)

@@ -1,7 +1,14 @@
 import pytest
 
 from houma.users.models import Verification
-from tests.factories import ORIGIN, create_admin, create_courier, create_restaurant, get_point_north
+from tests.factories import (
+    ORIGIN,
+    create_admin,
+    create_courier,
+    create_member,
+    create_restaurant,
+    get_point_north,
+)
 from tests.order_steps import (
     advance_order,
     build_order_body,
@@ -134,6 +141,26 @@ def test_parties_of_an_active_order_cannot_be_banned(
         response = call_admin("POST", f"users/{user.id}/ban", REASON)
         assert get_refusal(response) == (409, "ban_active_order")
         assert call_admin("GET", f"users/{user.id}").json()["activeOrderIds"] == [order["id"]]
+
+
+def test_restaurant_closes_when_its_last_member_is_banned(call_admin, restaurant):
+    for user, expected_is_open in [(create_member(restaurant), True), (restaurant.owner, False)]:
+        call_admin("POST", f"users/{user.id}/ban", REASON)
+
+        assert (
+            call_admin("GET", f"restaurants/{restaurant.id}").json()["isOpen"] is expected_is_open
+        )
+
+
+def test_last_member_of_a_restaurant_with_an_active_order_cannot_be_banned(
+    call_admin, restaurant, order
+):
+    path = f"users/{restaurant.owner.id}"
+
+    response = call_admin("POST", f"{path}/ban", REASON)
+
+    assert get_refusal(response) == (409, "ban_active_order")
+    assert call_admin("GET", path).json()["activeOrderIds"] == [order["id"]]
 
 
 def test_administrator_cannot_be_banned(call_admin):
