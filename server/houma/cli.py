@@ -1,5 +1,7 @@
 """The `houma` command: the production processes and the operator's tools."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import TypeVar
 
 import click
@@ -7,7 +9,9 @@ import uvicorn
 from pydantic import TypeAdapter, ValidationError
 from pydantic_settings import BaseSettings
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.orm import Session
 
+from houma.auth.sessions import end_all_sessions
 from houma.config import ProductionSettings, SmtpSettings
 from houma.logs import configure_logging
 from houma.notifications.senders import SmsDeliveryError
@@ -18,7 +22,7 @@ from houma.schemas import Name
 from houma.server import UVICORN_OPTIONS
 from houma.users.models import Role
 from houma.users.phone import normalize_mobile_phone
-from houma.users.service import create_user, grant_role, lock_user_by_phone
+from houma.users.service import create_user, grant_role, lock_user_by_phone, revoke_role
 
 TEST_SMS_TEXT = "Houma : ceci est un SMS de test."
 # Threads keep a slow SMS from delaying the sweeps. Workers need no coordination but PostgreSQL.
@@ -43,6 +47,20 @@ def parse_name(text: str) -> str:
         return TypeAdapter[str](Name).validate_python(text)
     except ValidationError as error:
         raise click.BadParameter(error.errors()[0]["msg"]) from None
+
+
+@contextmanager
+def begin_transaction() -> Iterator[Session]:
+    settings = load_settings(ProductionSettings)
+    runtime = Runtime(settings, create_services(settings))
+    try:
+        with runtime.begin_transaction() as session:
+            yield session
+    except DBAPIError as error:
+        remedy = "check DATABASE_URL and run `alembic upgrade head`"
+        raise click.ClickException(f"{remedy}: {error.orig}") from None
+    finally:
+        runtime.close_connections()
 
 
 @click.group()
@@ -88,18 +106,25 @@ def run_scheduler() -> None:
 @click.argument("name", type=parse_name)
 def create_admin(phone: str, name: str) -> None:
     """Make PHONE an administrator. NAME is used if the account does not exist yet."""
-    settings = load_settings(ProductionSettings)
-    runtime = Runtime(settings, create_services(settings))
-    try:
-        with runtime.begin_transaction() as session:
-            user = lock_user_by_phone(session, phone) or create_user(session, phone, name)
-            grant_role(session, user, Role.ADMIN)
-    except DBAPIError as error:
-        remedy = "check DATABASE_URL and run `alembic upgrade head`"
-        raise click.ClickException(f"{remedy}: {error.orig}") from None
-    finally:
-        runtime.close_connections()
+    with begin_transaction() as session:
+        user = lock_user_by_phone(session, phone) or create_user(session, phone, name)
+        if user.banned_at is not None:
+            raise click.ClickException(f"{phone} is banned: lift the ban in the app first")
+        grant_role(session, user, Role.ADMIN)
     click.echo(f"{user.name} ({phone}) is an administrator and can sign in from the app.")
+
+
+@main.command("revoke-admin")
+@click.argument("phone", type=normalize_mobile_phone)
+def revoke_admin(phone: str) -> None:
+    """Remove the administrator role of PHONE, and sign the account out on every device."""
+    with begin_transaction() as session:
+        user = lock_user_by_phone(session, phone)
+        if user is None or Role.ADMIN not in user.roles:
+            raise click.ClickException(f"{phone} is not an administrator")
+        revoke_role(session, user, Role.ADMIN)
+        end_all_sessions(session, user.id)
+    click.echo(f"{user.name} ({phone}) is no longer an administrator.")
 
 
 @main.command("send-test-sms")

@@ -36,9 +36,9 @@ class Settings(BaseSettings):
 
     model_config = ENVIRONMENT_CONFIG
 
-    database_url: str
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://")]
     database_pool_size: PositiveInt = 16
-    redis_url: str
+    redis_url: Annotated[str, Field(pattern=r"^rediss?://")]
     redis_prefix: str = "houma"
     secret_key: Annotated[SecretStr, Field(min_length=32)]
     uploads_directory: Path

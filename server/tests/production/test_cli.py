@@ -5,9 +5,10 @@ from click.testing import CliRunner
 
 from dev.settings import SERVER_DIRECTORY, DevSettings
 from houma.cli import main
+from houma.clock import get_current_time
 from houma.config import ProductionSettings
 from houma.users.models import Role, User
-from tests.factories import load_row
+from tests.factories import create_admin, create_user, load_row
 from tests.smtp_server import run_smtp_server
 
 
@@ -31,6 +32,8 @@ def run_cli(settings, mailbox):
 @pytest.mark.parametrize(
     ("name", "value"),
     [
+        ("database_url", "localhost/houma"),
+        ("redis_url", "localhost:6379"),
         ("secret_key", ""),
         ("secret_key", "0123456789"),
         ("secret_key", "ab" * 32),
@@ -60,6 +63,29 @@ def test_existing_user_becomes_an_administrator(run_cli, customer):
 
     user = load_row(User, customer.id)
     assert (user.name, user.roles) == (customer.name, [Role.CUSTOMER, Role.ADMIN])
+
+
+def test_banned_user_cannot_become_an_administrator(run_cli, runtime):
+    user = create_user(banned_at=get_current_time())
+
+    result = run_cli("create-admin", user.phone, "Nadia")
+
+    assert (result.exit_code, "is banned" in result.output) == (1, True)
+
+
+def test_revoked_administrator_loses_the_role_and_the_sessions(run_cli, client):
+    admin = create_admin()
+
+    assert run_cli("revoke-admin", admin.phone).exit_code == 0
+
+    assert Role.ADMIN not in load_row(User, admin.id).roles
+    assert client.get("/users/me", headers=admin.headers).status_code == 401
+
+
+def test_revoking_another_user_is_refused(run_cli, customer):
+    result = run_cli("revoke-admin", customer.phone)
+
+    assert (result.exit_code, "is not an administrator" in result.output) == (1, True)
 
 
 def test_unreachable_database_names_the_remedy(run_cli, closed_port):
