@@ -1,4 +1,4 @@
-FROM python:3.12-slim AS build
+FROM python:3.11-slim AS build
 RUN pip install --no-cache-dir "poetry>=2.2,<3"
 WORKDIR /app
 COPY pyproject.toml poetry.lock poetry.toml ./
@@ -6,7 +6,7 @@ RUN poetry install --only main --no-root --compile
 COPY houma houma
 RUN poetry install --only-root
 
-FROM python:3.12-slim
+FROM python:3.11-slim
 RUN useradd --uid 10001 houma && install -d -o houma /uploads
 WORKDIR /app
 COPY --from=build /app .
