@@ -16,6 +16,7 @@ import { BusinessLinks } from './BusinessLinks';
 import { OrderCard } from './card/OrderCard';
 import type { Segment } from './segments';
 import type { OpenOrderSheet } from './sheets/OrderSheets';
+import { usePressLock } from './usePressLock';
 
 const EMPTY_STATES = {
   new: { icon: 'bell-ring-outline', palette: 'terracotta' },
@@ -35,6 +36,7 @@ type BoardListProps = {
 export function BoardList({ restaurant, segment, orders, notices, onOpenSheet }: BoardListProps) {
   const { t } = useTranslation('board');
   const padding = useScreenPadding();
+  const { isLocked, lockPresses } = usePressLock();
   // Orders leave the last segment for the history and the statements.
   const links = segment === 'ready' && <BusinessLinks />;
 
@@ -62,7 +64,7 @@ export function BoardList({ restaurant, segment, orders, notices, onOpenSheet }:
       data={orders}
       keyExtractor={order => order.id}
       renderItem={({ item: order, index }) => (
-        <Column gap="md" style={styles.row}>
+        <Column gap="md" style={[styles.row, isLocked && styles.locked]}>
           {index === firstOnTheWayIndex && <SectionHeader title={t('onTheWay')} />}
           {/* The key keeps a recycled row from inheriting another order's pending request. */}
           <OrderCard
@@ -70,6 +72,7 @@ export function BoardList({ restaurant, segment, orders, notices, onOpenSheet }:
             order={order}
             isNewest={segment === 'new' && index === orders.length - 1}
             onOpenSheet={onOpenSheet}
+            onCommand={lockPresses}
           />
         </Column>
       )}
@@ -89,4 +92,5 @@ export function BoardList({ restaurant, segment, orders, notices, onOpenSheet }:
 
 const styles = StyleSheet.create({
   row: { paddingTop: spacing.md },
+  locked: { pointerEvents: 'none' },
 });

@@ -1,40 +1,57 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { showMessage } from 'react-native-flash-message';
 
 import { createId, createOrderLine, replyWithError, replyWithFailure } from '../../testing';
+import { pressButton } from '../../testing/pressButton';
 import { acceptOrder, createPlacedOrder, renderBoard } from '../../testing/renderBoard';
 
 const STATUS_ROUTE = 'PATCH /orders/:id/status';
 const COURIER = { name: 'Youssef Amrani', phone: '+212600000003' };
 
-async function press(name: string | RegExp, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function openOptions() {
-  await press(/^In the kitchen/, 'tab');
-  await press(/^Options for order/);
+  await pressButton(/^In the kitchen/, 'tab');
+  await pressButton(/^Options for order/);
 }
 
 // Real countdown timers would update state outside `act`.
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());
 
-test('shows the note of a line with the name of its item', async () => {
-  const lines = [createOrderLine({ name: 'Harira', note: 'Sans piment' })];
+test('shows a note directly after its line', async () => {
+  const lines = [
+    createOrderLine({ name: 'Harira', qty: 1, note: 'Sans piment' }),
+    createOrderLine({ name: 'Harira', qty: 3 }),
+  ];
   await renderBoard([createPlacedOrder({ lines })]);
 
-  expect(screen.getByText(/Harira.*: .*Sans piment/)).toBeOnTheScreen();
+  expect(screen.getByTestId('order-card-1042')).toHaveTextContent(
+    /1×Harira.*Sans piment.*3×Harira/,
+  );
+});
+
+test('ignores the second tap of a double tap on a kitchen step', async () => {
+  const order = acceptOrder(createPlacedOrder());
+  const preparing = acceptOrder(order, { status: 'preparing', allowedActions: ['mark_ready'] });
+  const { api } = await renderBoard([order], { api: { [STATUS_ROUTE]: preparing } });
+  await pressButton(/^In the kitchen/, 'tab');
+
+  await pressButton('Start preparing');
+  await pressButton('Mark as ready');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(api.getRequests(STATUS_ROUTE)).toHaveLength(1);
+
+  await pressButton('Mark as ready');
+  await waitFor(() => expect(api.getRequests(STATUS_ROUTE)).toHaveLength(2));
 });
 
 test('accepts with the chosen minutes, and asks who delivers only with self-delivery', async () => {
   const order = createPlacedOrder();
   const { api } = await renderBoard([order], { api: { [STATUS_ROUTE]: acceptOrder(order) } });
 
-  await press('Accept');
-  await press(/^Increase/);
+  await pressButton('Accept');
+  await pressButton(/^Increase/);
   expect(screen.queryByText('Who delivers?')).toBeNull();
-  await press('Accept order');
+  await pressButton('Accept order');
 
   await screen.findByText('No new orders');
   expect(api.getRequests(STATUS_ROUTE)[0]?.body).toEqual({ status: 'accepted', prepMin: 25 });
@@ -51,11 +68,11 @@ test('accepts with a colleague as the driver', async () => {
     },
   });
 
-  await press('Accept');
-  await press(/^Our driver/, 'radio');
-  await press(/^Driver/);
-  await press('Hamza', 'radio');
-  await press('Accept order');
+  await pressButton('Accept');
+  await pressButton(/^Our driver/, 'radio');
+  await pressButton(/^Driver/);
+  await pressButton('Hamza', 'radio');
+  await pressButton('Accept order');
 
   await screen.findByText('No new orders');
   expect(api.getRequests(STATUS_ROUTE)).toMatchObject([
@@ -68,8 +85,8 @@ test('keeps the sheet open with the error when the request fails', async () => {
     api: { [STATUS_ROUTE]: replyWithFailure('network') },
   });
 
-  await press('Accept');
-  await press('Accept order');
+  await pressButton('Accept');
+  await pressButton('Accept order');
 
   expect(await screen.findByText(/connection/i)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Accept order' })).toBeEnabled();
@@ -84,8 +101,8 @@ test('explains a race that another phone won', async () => {
     },
   });
 
-  await press('Accept');
-  await press('Accept order');
+  await pressButton('Accept');
+  await pressButton('Accept order');
 
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Accept order' })).toBeNull());
   expect(showMessage).toHaveBeenLastCalledWith(
@@ -101,10 +118,10 @@ test('cancels with a reason and marks the chosen item as sold out', async () => 
   });
 
   await openOptions();
-  await press('Cancel order');
-  await press(/sold out/, 'radio');
-  await press('Harira', 'checkbox');
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Cancel order' }).at(-1)!);
+  await pressButton('Cancel order');
+  await pressButton(/sold out/, 'radio');
+  await pressButton('Harira', 'checkbox');
+  await pressButton('Cancel order');
 
   await screen.findByText('Nothing in the kitchen');
   expect(api.getRequests(STATUS_ROUTE)).toMatchObject([
@@ -120,7 +137,7 @@ test.each([
   const { api } = await renderBoard([order], { api: { [route]: order } });
 
   await openOptions();
-  await press(label);
+  await pressButton(label);
 
   await waitFor(() => expect(api.getRequests(route)).toHaveLength(1));
 });
@@ -132,8 +149,8 @@ test.each([
   const order = acceptOrder(createPlacedOrder(), { allowedActions: [action] });
   await renderBoard([order], { api: { [route]: { ...order, version: 3, allowedActions: [] } } });
 
-  await press(/^In the kitchen/, 'tab');
-  await press(label);
+  await pressButton(/^In the kitchen/, 'tab');
+  await pressButton(label);
 
   await waitFor(() => expect(screen.queryByRole('button', { name: label })).toBeNull());
 });
@@ -145,8 +162,8 @@ test('lists an order on the way after the ready ones, with a call to its courier
     acceptOrder(createPlacedOrder({ number: 2 }), { status: 'ready', allowedActions: [] }),
   ]);
 
-  await press('Ready · 1', 'tab');
-  await press('Call Youssef Amrani');
+  await pressButton('Ready · 1', 'tab');
+  await pressButton('Call Youssef Amrani');
 
   expect(screen.getAllByText(/^No\.\s\d$/)[0]).toHaveTextContent('No. 2');
   expect(services.phone.getState().openedUrls).toEqual([`tel:${COURIER.phone}`]);

@@ -12,9 +12,14 @@ const KITCHEN_STEPS = [
   { action: 'mark_ready', status: 'ready' },
 ] as const;
 
-type OrderActionsProps = { order: OrderRead; onOpenSheet: OpenOrderSheet };
+export type OrderActionsProps = {
+  order: OrderRead;
+  onOpenSheet: OpenOrderSheet;
+  /** Called when a button sends a command without a confirmation sheet. */
+  onCommand: () => void;
+};
 
-export function OrderActions({ order, onOpenSheet }: OrderActionsProps) {
+export function OrderActions({ order, onOpenSheet, onCommand }: OrderActionsProps) {
   const { t } = useTranslation('board');
   const { sendCommand, pendingType } = useOrderCommand(order.id);
   const isAllowed = (action: OrderAction) => order.allowedActions.includes(action);
@@ -22,7 +27,10 @@ export function OrderActions({ order, onOpenSheet }: OrderActionsProps) {
 
   const getCommandProps = (command: OrderCommand) => ({
     isLoading: pendingType === command.type,
-    onPress: () => sendCommand(command, { onError: showErrorToast }),
+    onPress: () => {
+      onCommand();
+      sendCommand(command, { onError: showErrorToast });
+    },
   });
 
   return (

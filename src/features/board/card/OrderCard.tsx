@@ -2,40 +2,46 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { OrderRead } from '../../../api/generated';
+import type { OrderLineRead, OrderRead } from '../../../api/generated';
 import { AmountRow, Banner, Card, Column, IconButton, Row, Text } from '../../../components';
 import { isolateText } from '../../../i18n';
 import { OrderLines } from '../../orders/OrderLines';
 import { OrderStatusBadge } from '../../orders/OrderStatusBadge';
-import type { OpenOrderSheet } from '../sheets/OrderSheets';
 import { useOrderSummary } from '../useOrderSummary';
 import { AcceptCountdown } from './AcceptCountdown';
 import { DriverPanel } from './DriverPanel';
-import { OrderActions } from './OrderActions';
+import { OrderActions, type OrderActionsProps } from './OrderActions';
 import { ReadyTime } from './ReadyTime';
 
-type OrderCardProps = { order: OrderRead; isNewest: boolean; onOpenSheet: OpenOrderSheet };
+type OrderCardProps = OrderActionsProps & { isNewest: boolean };
+
+/** The note follows its line, because two lines of one item can differ only by their notes. */
+function KitchenLine({ line }: { line: OrderLineRead }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <OrderLines lines={[{ ...line, note: '' }]} />
+      {line.note !== '' && (
+        <Banner
+          tone="warning"
+          icon="message-text-outline"
+          message={t('quoted', { text: isolateText(line.note) })}
+        />
+      )}
+    </>
+  );
+}
 
 function OrderContents({ order }: { order: OrderRead }) {
-  const { t } = useTranslation(['board', 'common']);
+  const { t } = useTranslation('board');
   const hasTotal = order.status === 'placed' || order.mode === 'pickup';
   return (
     <>
-      <OrderLines lines={order.lines.map(line => ({ ...line, note: '' }))} />
-      {order.lines.map(
-        ({ name, note }, index) =>
-          note !== '' && (
-            <Banner
-              key={index}
-              tone="warning"
-              icon="message-text-outline"
-              message={t('card.note', {
-                name: isolateText(name),
-                note: t('common:quoted', { text: isolateText(note) }),
-              })}
-            />
-          ),
-      )}
+      <Column gap="sm">
+        {order.lines.map((line, index) => (
+          <KitchenLine key={index} line={line} />
+        ))}
+      </Column>
       {hasTotal && (
         <AmountRow
           emphasis="strong"
@@ -47,7 +53,7 @@ function OrderContents({ order }: { order: OrderRead }) {
   );
 }
 
-function OrderCardBody({ order, isNewest, onOpenSheet }: OrderCardProps) {
+function OrderCardBody({ order, isNewest, onOpenSheet, onCommand }: OrderCardProps) {
   const { t } = useTranslation('board');
   const { summary } = useOrderSummary(order);
   const { number, status, acceptDeadlineAt, readyDueAt } = order;
@@ -83,7 +89,7 @@ function OrderCardBody({ order, isNewest, onOpenSheet }: OrderCardProps) {
         </Column>
         {status !== 'picked_up' && <OrderContents order={order} />}
         <DriverPanel order={order} />
-        <OrderActions order={order} onOpenSheet={onOpenSheet} />
+        <OrderActions order={order} onOpenSheet={onOpenSheet} onCommand={onCommand} />
       </Card>
     </View>
   );
