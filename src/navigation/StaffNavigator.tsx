@@ -1,5 +1,9 @@
+import { StackActions } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+
 import { AccountScreen } from '../features/account/AccountScreen';
 import { BoardScreen } from '../features/board/BoardScreen';
+import { usePlacedOrderCount } from '../features/board/boardQueries';
 import { useBoardAlerts } from '../features/board/useBoardAlerts';
 import { useCashEvents } from '../features/cash/cashQueries';
 import { RestaurantHistoryScreen } from '../features/board/history/RestaurantHistoryScreen';
@@ -14,9 +18,11 @@ import { TeamScreen } from '../features/team/TeamScreen';
 import { Stack, STACK_SCREEN_OPTIONS, Tab } from './navigators';
 import { RoleTabs } from './RoleTabs';
 import { sharedScreens } from './sharedScreens';
+import { StaffLayout } from './StaffLayout';
 
 function StaffTabs() {
-  const placedOrderCount = useBoardAlerts();
+  useBoardAlerts();
+  const placedOrderCount = usePlacedOrderCount();
   return (
     <RoleTabs>
       <Tab.Screen
@@ -31,10 +37,27 @@ function StaffTabs() {
   );
 }
 
+const renderLayout: ComponentProps<typeof Stack.Navigator>['layout'] = ({
+  state,
+  navigation,
+  children,
+}) => (
+  <StaffLayout
+    isTabBarVisible={state.index === 0}
+    onOpenNewOrders={() =>
+      navigation.dispatch(
+        StackActions.popTo('Tabs', { screen: 'Board', params: { segment: 'new' } }),
+      )
+    }
+  >
+    {children}
+  </StaffLayout>
+);
+
 export function StaffNavigator() {
   useCashEvents();
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS} layout={renderLayout}>
       <Stack.Screen name="Tabs" component={StaffTabs} />
       <Stack.Screen name="RestaurantHistory" component={RestaurantHistoryScreen} />
       <Stack.Screen name="RestaurantStatements" component={RestaurantStatementsScreen} />

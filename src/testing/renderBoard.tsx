@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { ManagedRestaurant, OrderRead } from '../api/generated';
-import { BoardScreen } from '../features/board/BoardScreen';
+import { BoardScreen, type BoardScreenProps } from '../features/board/BoardScreen';
 import { useBoardAlerts } from '../features/board/useBoardAlerts';
 import { useCashEvents } from '../features/cash/cashQueries';
 import { useOrderEvents } from '../features/orders/useOrderEvents';
@@ -40,11 +40,11 @@ export function acceptOrder(order: OrderRead, overrides: Partial<OrderRead> = {}
 }
 
 /** Mounts the hooks that the navigators run above the board. */
-function BoardHost() {
+function BoardHost(props: BoardScreenProps) {
   useOrderEvents();
   useCashEvents();
   useBoardAlerts();
-  return <BoardScreen />;
+  return <BoardScreen {...props} />;
 }
 
 type BoardOptions = { restaurant?: Partial<ManagedRestaurant>; api?: ApiStubs };

@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,13 @@ import { BoardNotices } from './BoardNotices';
 import { useBoardOrders } from './boardQueries';
 import { BoardSkeleton } from './BoardSkeleton';
 import { ConnectionBanner } from './ConnectionBanner';
-import { groupOrders, listSegmentOrders, type Segment, SEGMENTS } from './segments';
+import {
+  type BoardParams,
+  groupOrders,
+  listSegmentOrders,
+  type Segment,
+  SEGMENTS,
+} from './segments';
 import { type OrderSheetName, OrderSheets } from './sheets/OrderSheets';
 import { useDisplayReport } from './useDisplayReport';
 
@@ -45,10 +52,15 @@ function BoardPlaceholder({
   );
 }
 
-function Board({ restaurant }: { restaurant: ManagedRestaurant }) {
+type BoardProps = {
+  restaurant: ManagedRestaurant;
+  segment: Segment;
+  onSegmentChange: (segment: Segment) => void;
+};
+
+function Board({ restaurant, segment, onSegmentChange }: BoardProps) {
   const { t } = useTranslation('board');
   const query = useBoardOrders(restaurant.id);
-  const [segment, setSegment] = useState<Segment>('new');
   const [sheet, setSheet] = useState<SheetRequest>();
   const activeOrders = query.data?.items;
   const groups = useMemo(() => groupOrders(activeOrders ?? []), [activeOrders]);
@@ -72,7 +84,7 @@ function Board({ restaurant }: { restaurant: ManagedRestaurant }) {
         title={t('title')}
         end={<OpenToggle restaurant={restaurant} />}
       >
-        <SegmentedControl options={options} value={segment} onChange={setSegment} />
+        <SegmentedControl options={options} value={segment} onChange={onSegmentChange} />
         <ConnectionBanner hasRefetchFailed={query.isRefetchError} />
       </ScreenHeader>
       {activeOrders === undefined ? (
@@ -88,7 +100,7 @@ function Board({ restaurant }: { restaurant: ManagedRestaurant }) {
               restaurant={restaurant}
               groups={groups}
               segment={segment}
-              onSegmentChange={setSegment}
+              onSegmentChange={onSegmentChange}
             />
           }
           onOpenSheet={openSheet}
@@ -107,14 +119,20 @@ function Board({ restaurant }: { restaurant: ManagedRestaurant }) {
   );
 }
 
-export function BoardScreen() {
+export type BoardScreenProps = BottomTabScreenProps<{ Board: BoardParams }, 'Board'>;
+
+export function BoardScreen({ route, navigation }: BoardScreenProps) {
   const { t } = useTranslation('board');
   const { screenWakeLock } = useServices();
   const query = useMyRestaurant();
   useFocusEffect(useCallback(() => screenWakeLock.acquireLock('board'), [screenWakeLock]));
 
   return query.data?.restaurant ? (
-    <Board restaurant={query.data.restaurant} />
+    <Board
+      restaurant={query.data.restaurant}
+      segment={route.params?.segment ?? 'new'}
+      onSegmentChange={segment => navigation.setParams({ segment })}
+    />
   ) : (
     <Screen>
       <ScreenHeader title={t('title')} />

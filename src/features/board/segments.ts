@@ -3,6 +3,7 @@ import type { OrderRead, OrderStatus } from '../../api/generated';
 export const SEGMENTS = ['new', 'kitchen', 'ready'] as const;
 
 export type Segment = (typeof SEGMENTS)[number];
+export type BoardParams = { segment: Segment } | undefined;
 export type OrderGroups = Record<Segment | 'onTheWay', OrderRead[]>;
 
 export function groupOrders(orders: readonly OrderRead[]): OrderGroups {

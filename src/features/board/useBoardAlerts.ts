@@ -43,8 +43,8 @@ function useOrderAnnouncement(newestOrder: OrderRead | undefined): void {
   }, [number]);
 }
 
-/** Runs the alerts that staff get on every screen, and returns the number of Placed orders. */
-export function useBoardAlerts(): number {
+/** Runs the alerts that staff get on every screen. */
+export function useBoardAlerts(): void {
   const restaurant = useMyRestaurant().data?.restaurant;
   const orders = usePolledBoardOrders(restaurant?.id).data?.items ?? [];
   const placedOrders = groupOrders(orders).new;
@@ -59,6 +59,4 @@ export function useBoardAlerts(): number {
       showOrderChange(orderId);
     }
   });
-
-  return placedOrders.length;
 }

@@ -6,13 +6,17 @@ import { useRealtimeEvent } from '../../api/realtimeHooks';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
 import { useBackgroundAlerts } from '../alerts/useBackgroundAlerts';
+import { hasOtherPlacedOrder } from '../board/boardQueries';
 import { saveDeliveries } from '../courier/savedDeliveries';
 import { refreshOrder } from '../orders/orderCache';
 import { switchRole } from '../session/sessionStore';
 import { DELIVERIES_KEY, useActiveDeliveries, useLoadedDeliveries } from './useActiveDeliveries';
 import { useDeliveryTracker } from './useDeliveryTracker';
 
-/** Opens the first delivery, at its assignment or at launch. A further one must not replace it on screen. */
+/**
+ * Opens the first delivery, at its assignment or at launch. A further one must not replace it on
+ * screen, and none takes staff off the board while a Placed order waits.
+ */
 function useAssignmentNavigation(deliveries: OrderRead[]): void {
   const queryClient = useQueryClient();
   const knownIdsRef = useRef<string[]>([]);
@@ -28,7 +32,8 @@ function useAssignmentNavigation(deliveries: OrderRead[]): void {
     if (assigned === undefined) {
       return;
     }
-    if (!knownIds.some(id => ids.includes(id))) {
+    const isFirst = !knownIds.some(id => ids.includes(id));
+    if (isFirst && !hasOtherPlacedOrder(queryClient, assigned.id)) {
       const role = assigned.dispatch === 'self' ? 'restaurant' : 'courier';
       switchRole(role, { name: 'Delivery', params: { orderId: assigned.id } });
     } else {

@@ -3,6 +3,12 @@ import type { Catalog } from '../Catalog';
 export const board: Catalog<'board'> = {
   title: 'الطلبات',
   announcement: 'طلب جديد رقم {{number}}',
+  newOrderCount_zero: 'لا طلبات جديدة',
+  newOrderCount_one: 'طلب جديد',
+  newOrderCount_two: 'طلبان جديدان',
+  newOrderCount_few: '{{count}} طلبات جديدة',
+  newOrderCount_many: '{{count}} طلبًا جديدًا',
+  newOrderCount_other: '{{count}} طلب جديد',
   onTheWay: 'في الطريق إلى الزبون',
   deletedCustomer: 'حساب محذوف',
   toggle: {
@@ -45,7 +51,6 @@ export const board: Catalog<'board'> = {
     deliveryDistance: 'توصيل على بعد {{distance}}',
     readyAt: 'جاهز عند {{time}}',
     late: 'متأخر، كان موعده {{time}}',
-    note: '{{name}}: {{note}}',
     total: {
       delivery: 'المجموع مع التوصيل',
       pickup: 'المجموع عند الاستلام',

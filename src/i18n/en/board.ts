@@ -3,6 +3,8 @@ import type { Catalog } from '../Catalog';
 export const board: Catalog<'board'> = {
   title: 'Orders',
   announcement: 'New order no.\u00A0{{number}}',
+  newOrderCount_one: '{{count}} new order',
+  newOrderCount_other: '{{count}} new orders',
   onTheWay: 'On the way to the customer',
   deletedCustomer: 'Deleted account',
   toggle: {
@@ -45,7 +47,6 @@ export const board: Catalog<'board'> = {
     deliveryDistance: 'Delivery, {{distance}}',
     readyAt: 'Ready at {{time}}',
     late: 'Late, due at {{time}}',
-    note: '{{name}}: {{note}}',
     total: {
       delivery: 'Total, with delivery',
       pickup: 'Total, at the counter',

@@ -1,6 +1,8 @@
 export const board = {
   title: 'Commandes',
   announcement: 'Nouvelle commande n°\u00A0{{number}}',
+  newOrderCount_one: '{{count}} nouvelle commande',
+  newOrderCount_other: '{{count}} nouvelles commandes',
   onTheWay: 'En route vers le client',
   deletedCustomer: 'Compte supprimé',
   toggle: {
@@ -43,7 +45,6 @@ export const board = {
     deliveryDistance: 'Livraison à {{distance}}',
     readyAt: 'Prête à {{time}}',
     late: 'En retard, prévue à {{time}}',
-    note: '{{name}}\u00A0: {{note}}',
     total: {
       delivery: 'Total, livraison comprise',
       pickup: 'Total, au comptoir',

@@ -1,4 +1,6 @@
-export type StaffTabParamList = { Board: undefined; Menu: undefined; Settings: undefined };
+import type { BoardParams } from '../../features/board/segments';
+
+export type StaffTabParamList = { Board: BoardParams; Menu: undefined; Settings: undefined };
 
 export type StaffParamList = {
   MenuItem: { itemId?: string; categoryId?: string } | undefined;
