@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { showMessage } from 'react-native-flash-message';
 
 import { pressNotification } from '../../../dev/fakes/fakeAlerts';
 import { createUser, renderScreen, setAppState } from '../../testing';
@@ -34,6 +35,15 @@ test('leaves a push to the screens of the visible role', async () => {
   expect(phone.getState().notifications).toEqual([]);
 });
 
+test.each(['no_courier', 'restaurant_closed'])(
+  'shows %s as a toast on any staff screen',
+  async type => {
+    await receivePush({ type, role: 'restaurant' }, { appState: 'active' });
+
+    expect(showMessage).toHaveBeenLastCalledWith({ message: 'Title\nBody', type: 'info' });
+  },
+);
+
 test('shows a push for another role in the foreground', async () => {
   const phone = await receivePush(NEW_ORDER, { appState: 'active', role: 'customer' });
 
@@ -42,7 +52,12 @@ test('shows a push for another role in the foreground', async () => {
 
 test.each([
   ['order_status', 'customer', { name: 'Tracking', params: { orderId: 'a' } }],
-  ['order_new', 'restaurant', { name: 'Tabs', params: { screen: 'Board' } }],
+  [
+    'order_new',
+    'restaurant',
+    { name: 'Tabs', params: { screen: 'Board', params: { segment: 'new' } } },
+  ],
+  ['no_courier', 'restaurant', { name: 'Tabs', params: { screen: 'Board' } }],
   ['job_offer', 'courier', { name: 'Tabs', params: { screen: 'Jobs' } }],
   ['delivery_assigned', 'restaurant', { name: 'Delivery', params: { orderId: 'a' } }],
   ['test', 'courier', { name: 'Alerts' }],

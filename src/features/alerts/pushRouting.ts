@@ -31,6 +31,9 @@ export function getPushDestination(data: NotificationData): Destination {
   if (orderId !== undefined && role === 'customer') {
     return { name: 'Tracking', params: { orderId } };
   }
+  if (type === 'order_new') {
+    return { name: 'Tabs', params: { screen: 'Board', params: { segment: 'new' } } };
+  }
   const tabs = {
     customer: 'Account',
     restaurant: 'Board',
