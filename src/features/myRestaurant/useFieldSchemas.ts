@@ -10,7 +10,7 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_TEXT_LENGTH = 200;
 const MAX_PRICE_MAD = 10_000;
 const MAX_MIN_ORDER_MAD = 1000;
-const PREP_MINUTES_RANGE = { min: 5, max: 120 };
+export const PREP_MINUTES_RANGE = { min: 5, max: 120 };
 
 type TextSchema<Output> = z.ZodType<Output, string>;
 

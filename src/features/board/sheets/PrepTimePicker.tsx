@@ -5,9 +5,8 @@ import { useServerNow } from '../../../api/serverClock';
 import { useServerFormat } from '../../../api/useServerFormat';
 import { Chip, ChipGroup, Column, IconButton, Row, SectionHeader, Text } from '../../../components';
 import { useFormat } from '../../../lib/useFormat';
+import { PREP_MINUTES_RANGE } from '../../myRestaurant/useFieldSchemas';
 
-const MIN_PREP_MINUTES = 5;
-const MAX_PREP_MINUTES = 120;
 const STEP_MINUTES = 5;
 const PRESET_MINUTES = [10, 15, 20, 30, 45];
 const MINUTE_MS = 60_000;
@@ -30,8 +29,8 @@ export function PrepTimePicker({ minutes, onChange }: PrepTimePickerProps) {
           tone="primary"
           size={52}
           accessibilityLabel={t('common:stepper.decrease', { label })}
-          isDisabled={minutes <= MIN_PREP_MINUTES}
-          onPress={() => onChange(Math.max(MIN_PREP_MINUTES, minutes - STEP_MINUTES))}
+          isDisabled={minutes <= PREP_MINUTES_RANGE.min}
+          onPress={() => onChange(Math.max(PREP_MINUTES_RANGE.min, minutes - STEP_MINUTES))}
         />
         <Column accessible aria-live="polite" style={styles.value}>
           <Text variant="display" align="center">
@@ -46,8 +45,8 @@ export function PrepTimePicker({ minutes, onChange }: PrepTimePickerProps) {
           tone="primary"
           size={52}
           accessibilityLabel={t('common:stepper.increase', { label })}
-          isDisabled={minutes >= MAX_PREP_MINUTES}
-          onPress={() => onChange(Math.min(MAX_PREP_MINUTES, minutes + STEP_MINUTES))}
+          isDisabled={minutes >= PREP_MINUTES_RANGE.max}
+          onPress={() => onChange(Math.min(PREP_MINUTES_RANGE.max, minutes + STEP_MINUTES))}
         />
       </Row>
       <ChipGroup accessibilityLabel={label}>
