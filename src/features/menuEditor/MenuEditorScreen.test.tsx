@@ -7,6 +7,7 @@ import {
   renderScreen,
   replyWithFailure,
 } from '../../testing';
+import { pressButton } from '../../testing/pressButton';
 import { buildEditorRows } from './editorRows';
 import { MenuEditorScreen } from './MenuEditorScreen';
 import { MenuSortScreen } from './MenuSortScreen';
@@ -16,10 +17,6 @@ const ITEM_ROUTE = 'PATCH /restaurants/:id/menu/items/:itemId';
 const harira = createMenuItem({ name: 'Harira' });
 const tea = createMenuItem({ name: 'Thé à la menthe' });
 const menu = createMenu([harira, tea]);
-
-async function pressControl(role: string, name: string) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 test('shows an item as sold out at once, and restores it when the request fails', async () => {
   let failRequest = () => {};
@@ -32,11 +29,31 @@ test('shows an item as sold out at once, and restores it when the request fails'
   );
   const getSwitch = () => screen.getByRole('switch', { name: 'Available: Harira' });
 
-  await pressControl('switch', 'Available: Harira');
+  await pressButton('Available: Harira', 'switch');
   await waitFor(() => expect(getSwitch()).not.toBeChecked());
   failRequest();
 
   await waitFor(() => expect(getSwitch()).toBeChecked());
+});
+
+test('renames a category', async () => {
+  const category = menu.categories[0]!;
+  const route = `PATCH /restaurants/:id/menu/categories/${category.id}`;
+  const { api } = await renderScreen(
+    MenuEditorScreen,
+    createMenuEditorOptions(menu, { [route]: null }),
+  );
+  await pressButton('Options for the category Plats');
+  await pressButton('Rename the category');
+  api.stub({
+    'GET /restaurants/:id/menu/editor': { categories: [{ ...category, name: 'Soupes' }] },
+  });
+
+  await fireEvent.changeText(await screen.findByDisplayValue('Plats'), ' Soupes ');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Soupes' })).toBeOnTheScreen();
+  expect(api.getRequests(route)).toMatchObject([{ body: { name: 'Soupes' } }]);
 });
 
 test('deletes a category after a confirmation', async () => {
@@ -45,10 +62,10 @@ test('deletes a category after a confirmation', async () => {
     createMenuEditorOptions(menu, { 'DELETE /restaurants/:id/menu/categories/:categoryId': {} }),
   );
 
-  await pressControl('button', 'Options for the category Plats');
-  await pressControl('button', 'Delete the category');
+  await pressButton('Options for the category Plats');
+  await pressButton('Delete the category');
   api.stub({ 'GET /restaurants/:id/menu/editor': { categories: [] } });
-  await pressControl('button', 'Delete');
+  await pressButton('Delete');
 
   expect(await screen.findByText('Your menu is empty')).toBeOnTheScreen();
 });
@@ -60,8 +77,8 @@ test('saves the new order of a category', async () => {
     params: { categoryId: menu.categories[0]!.id },
   });
 
-  await pressControl('button', 'Move down: Harira');
-  await pressControl('button', 'Save');
+  await pressButton('Move down: Harira');
+  await pressButton('Save');
 
   await waitFor(() => expect(getCurrentRouteName()).toBe('Previous'));
   expect(api.getRequests(route)[0]?.body).toEqual({ ids: [tea.id, harira.id] });

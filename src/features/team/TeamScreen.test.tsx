@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import type { MemberRole } from '../../api/generated';
+import type { MemberRole, SentInvitation } from '../../api/generated';
 import {
   createId,
   createManagedRestaurant,
@@ -8,18 +8,19 @@ import {
   renderScreen,
   replyWithError,
 } from '../../testing';
+import { pressButton } from '../../testing/pressButton';
 import { TeamScreen } from './TeamScreen';
 
 const MEMBER_PATH = '/restaurants/:id/members/:userId';
 
-async function renderTeam(memberRole: MemberRole) {
+async function renderTeam(memberRole: MemberRole, invitations: SentInvitation[] = []) {
   const user = createUser({ name: 'Zhor Berrada', roles: ['customer', 'restaurant'] });
   const team = {
     members: [
       { userId: user.id, name: user.name, phone: user.phone, role: memberRole },
       { userId: createId(), name: 'Hamza Idrissi', phone: '+212661234567', role: 'staff' },
     ],
-    invitations: [],
+    invitations,
   };
   const { api } = await renderScreen(TeamScreen, {
     user,
@@ -34,10 +35,6 @@ async function renderTeam(memberRole: MemberRole) {
     },
   });
   return api;
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an owner promotes a member', async () => {
@@ -59,6 +56,24 @@ test('tells the only owner why they cannot leave', async () => {
   await pressButton('Leave');
 
   expect(await screen.findByText(/The restaurant must keep an owner/)).toBeOnTheScreen();
+});
+
+test('an owner cancels an invitation', async () => {
+  const invitation: SentInvitation = {
+    id: createId(),
+    phone: '+212662345678',
+    role: 'staff',
+    createdAt: '2027-01-11T12:00:00Z',
+  };
+  const route = `DELETE /restaurants/:id/invitations/${invitation.id}`;
+  const api = await renderTeam('owner', [invitation]);
+  await screen.findByText(/6.62.34.56.78/);
+  api.stub({ [route]: null, 'GET /restaurants/:id/team': { members: [], invitations: [] } });
+
+  await pressButton(/^Cancel the invitation/);
+
+  await waitFor(() => expect(screen.queryByText(/6.62.34.56.78/)).toBeNull());
+  expect(api.getRequests(route)).toHaveLength(1);
 });
 
 test('staff can neither add nor edit a member', async () => {

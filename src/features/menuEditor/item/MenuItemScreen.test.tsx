@@ -10,6 +10,7 @@ import {
   replyWithError,
   replyWithFailure,
 } from '../../../testing';
+import { pressButton } from '../../../testing/pressButton';
 import { MenuItemScreen } from './MenuItemScreen';
 
 const ITEM_ROUTE = 'PATCH /restaurants/:id/menu/items/:itemId';
@@ -38,10 +39,6 @@ async function renderItem(photoPickResult: PhotoPickResult = PICKED_PHOTO) {
     return rendered.api.getRequests(ITEM_ROUTE)[0]?.body;
   }
   return { ...rendered, saveAndGetBody };
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function takePhoto() {
