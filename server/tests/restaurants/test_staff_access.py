@@ -1,41 +1,45 @@
-"""A member of one restaurant can neither read nor change another."""
+"""Walks openapi.json: a member of one restaurant can neither read nor change another."""
 
 import pytest
 
-from houma.menus import editor_router, photo_router
-from houma.restaurants import staff_router, team_router
 from houma.restaurants.models import MemberRole, RestaurantInvitation
+from tests.cash.support import add_key, create_past_order
 from tests.factories import ORIGIN, create_item, create_member, create_restaurant, save_row
+from tests.order_steps import get_refusal
+from tests.test_route_access import PUBLIC_ROUTES, ROUTES
 
-STAFF_ROUTES = [
-    (method, route.path)
-    for module in (staff_router, team_router, editor_router, photo_router)
-    for route in module.router.routes
-    for method in route.methods
-    if "{restaurantId}" in route.path
+STAFF_ROUTES = sorted(
+    route
+    for route in ROUTES - PUBLIC_ROUTES
+    if route.split()[1].startswith(("/restaurants/{", "/orders/{", "/invitations/{"))
+)
+NESTED_ROUTES = [
+    *(route for route in STAFF_ROUTES if route.count("{") > 1 and "{courierId}" not in route),
+    "POST /restaurants/{restaurantId}/menu/items",
 ]
-NESTED_ROUTES = [route for route in STAFF_ROUTES if route[1].count("{") > 1]
 
 
 @pytest.fixture
-def target_ids(runtime):
-    restaurant = create_restaurant()
+def target_ids(restaurant, order, courier):
     item = create_item(restaurant)
     invitation = RestaurantInvitation(
         restaurant_id=restaurant.id, phone="+212611223344", role=MemberRole.STAFF
     )
+    create_past_order(restaurant, courier)
     return {
         "restaurantId": restaurant.id,
         "categoryId": item.category_id,
         "itemId": item.id,
         "userId": create_member(restaurant).id,
         "invitationId": save_row(invitation).id,
+        "orderId": order["id"],
+        "courierId": courier.id,
     }
 
 
-def send_valid_request(client, user, method, path, ids):
-    url = path.format(**ids)
-    if path.endswith("/photos"):
+def send_valid_request(client, user, route, ids):
+    method, url = route.format(**ids).split()
+    if url.endswith("/photos"):
         return client.post(url, files={"file": b""}, headers=user.headers)
     # The union of every route's required fields.
     body = {
@@ -45,25 +49,27 @@ def send_valid_request(client, user, method, path, ids):
         "minutes": 15,
         "role": "owner",
         "ids": [],
+        "orderIds": [],
         "priceMad": 12,
-        "categoryId": str(ids["categoryId"]),
+        "amountMad": 1,
+        "status": "accepted",
+        "dispatch": "self",
+        **{name: str(ids[name]) for name in ("categoryId", "orderId", "courierId")},
         **ORIGIN._asdict(),
     }
-    return client.request(method, url, json=body, headers=user.headers)
+    return client.request(method, url, json=body, headers=add_key(user))
 
 
-@pytest.mark.parametrize(("method", "path"), STAFF_ROUTES)
-def test_another_restaurant_is_not_found(client, target_ids, method, path):
-    response = send_valid_request(client, create_restaurant().owner, method, path, target_ids)
+@pytest.mark.parametrize("route", STAFF_ROUTES)
+def test_another_restaurant_is_not_found(client, target_ids, route):
+    response = send_valid_request(client, create_restaurant().owner, route, target_ids)
 
-    assert response.status_code == 404
+    assert get_refusal(response) == (404, "not_found")
 
 
-@pytest.mark.parametrize(
-    ("method", "path"), [*NESTED_ROUTES, ("POST", "/restaurants/{restaurantId}/menu/items")]
-)
-def test_resource_of_another_restaurant_is_not_found(client, target_ids, method, path):
+@pytest.mark.parametrize("route", NESTED_ROUTES)
+def test_resource_of_another_restaurant_is_not_found(client, target_ids, route):
     restaurant = create_restaurant()
     ids = target_ids | {"restaurantId": restaurant.id}
 
-    assert send_valid_request(client, restaurant.owner, method, path, ids).status_code == 404
+    assert send_valid_request(client, restaurant.owner, route, ids).status_code == 404
