@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 from hypothesis import HealthCheck, Phase, seed, settings
 from hypothesis.stateful import run_state_machine_as_test
 
@@ -22,8 +24,11 @@ def test_invariants_hold_after_every_step(runtime, clock):
     def create_machine():
         return MarketplaceMachine(runtime, clock, outcomes)
 
-    run_state_machine_as_test(create_machine, settings=SETTINGS)
+    with patch("houma.orders.sweeps.logger") as sweep_logger:
+        run_state_machine_as_test(create_machine, settings=SETTINGS)
 
+    # A sweep logs an order's exception instead of raising it.
+    sweep_logger.exception.assert_not_called()
     # Without completed orders, the cash and ping invariants would hold trivially.
     assert outcomes >= {
         (OrderStatus.DELIVERED, DispatchMode.PLATFORM),
