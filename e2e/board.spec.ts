@@ -11,6 +11,7 @@ import {
   placeOrder,
   test,
 } from './support';
+import { pressButton } from './support/buttons';
 
 test('two staff phones stay in step from a new order to its collection', async ({
   openPhone,
@@ -67,4 +68,44 @@ test('acceptance check 9: Our driver creates no offer and opens the active deliv
   const getOffer = async () => (await courier.api.get('/couriers/me')).data.courier.offer;
   await expect.poll(getOffer).toMatchObject({ orderId: laterOrder.id });
   expect((await customer.api.get(`/orders/${order.id}`)).data.dispatch).toBe('self');
+});
+
+test('in a rush, a staff driver misses no order, hands one to the platform and cancels it', async ({
+  openPhone,
+  location,
+  customer,
+}) => {
+  const restaurant = await createRestaurant(offsetNorth(location, 1), {
+    selfDeliveryEnabled: true,
+  });
+  const { id, number } = await placeOrder(customer, restaurant);
+  const getOrder = async () => (await customer.api.get(`/orders/${id}`)).data;
+  await placeOrder(customer, restaurant);
+  const page = await openPhone({ user: restaurant.owner });
+
+  await acceptOnBoard(page, { isOwnDriver: true });
+  await acceptOnBoard(page, { isOwnDriver: true });
+  await openSegment(page, 'In the kitchen');
+  await page
+    .getByRole('button', { name: /^Open delivery/ })
+    .first()
+    .click();
+  await placeOrder(customer, restaurant);
+  await pressButton(page, '1 new order');
+  await acceptOnBoard(page);
+
+  await openSegment(page, 'In the kitchen');
+  const card = page.getByTestId(`order-card-${number}`);
+  await card.getByRole('button', { name: /^Options/ }).click();
+  await pressButton(page, 'Switch to a platform courier');
+  await expect(card.getByText(/^Platform courier/)).toBeVisible();
+
+  await card.getByRole('button', { name: /^Options/ }).click();
+  await pressButton(page, 'Cancel order');
+  await page.getByRole('radio', { name: /sold out/ }).click();
+  await page.getByRole('checkbox').click();
+  await pressButton(page, 'Cancel order');
+  await expect.poll(getOrder).toMatchObject({ status: 'cancelled', dispatch: 'platform' });
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await expect(page.getByText('Sold out', { exact: true })).toBeVisible();
 });
