@@ -53,6 +53,7 @@ export { ScreenFooter } from './screen/ScreenFooter';
 export { BackButton, ScreenHeader } from './screen/ScreenHeader';
 export { createTabIcon, TabBar } from './screen/TabBar';
 export { useBottomInset } from './screen/useBottomInset';
+export { useHasLargeText } from './screen/useHasLargeText';
 export { useIsNarrowScreen } from './screen/useIsNarrowScreen';
 export { ActionSheet } from './sheets/ActionSheet';
 export { BottomSheet, type SheetProps } from './sheets/BottomSheet';

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { colors, maxFontScales, radius, shadows, sizes, spacing } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { useHasLargeText } from '../screen/useHasLargeText';
 import { SELECTION_TRANSITION } from './selectionTransition';
 
 type SegmentedControlProps<Value> = {
@@ -19,9 +20,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   // Enlarged labels take the icons' space, then a second row, instead of breaking inside a word.
-  const isTextEnlarged = useWindowDimensions().fontScale > 1;
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="tablist" style={[styles.track, isTextEnlarged && styles.wrapping]}>
+    <View role="tablist" style={[styles.track, hasLargeText && styles.wrapping]}>
       {options.map(option => {
         const isSelected = option.value === value;
         const foreground = isSelected ? 'textPrimary' : 'textSecondary';
@@ -37,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             <Animated.View
               style={[styles.segment, isSelected && styles.thumb, SELECTION_TRANSITION]}
             >
-              {option.icon && !isTextEnlarged && <Icon name={option.icon} color={foreground} />}
+              {option.icon && !hasLargeText && <Icon name={option.icon} color={foreground} />}
               <Text
                 variant="label"
                 weight={isSelected ? 'semiBold' : 'medium'}

@@ -7,6 +7,7 @@ import { IconCircle } from '../base/IconCircle';
 import { joinLabels } from '../base/joinLabels';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { useHasLargeText } from '../screen/useHasLargeText';
 import { Column, Row } from './Stack';
 
 type ListRowProps = {
@@ -45,10 +46,11 @@ export function ListRow({
     !start && (typeof subtitle === 'string' || subtitle === undefined)
       ? joinLabels(title, subtitle, value)
       : undefined;
+  const hasLargeText = useHasLargeText();
   const contentStyle = [styles.content, !isDense && styles.padded];
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tone={tone} /> : start}
+      {icon ? !hasLargeText && <IconCircle icon={icon} tone={tone} /> : start}
       <Column isFlexible>
         <Text variant="label" color={titleColor}>
           {title}

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing } from '../../theme';
+import { colors, maxFontScales, radius, spacing } from '../../theme';
 import { Text } from '../base/Text';
 import { Column, Row } from './Stack';
 
@@ -15,7 +15,13 @@ export function StatsRow({ stats }: { stats: readonly { value: string; label: st
             <Text variant="label" align="center" numberOfLines={1} adjustsFontSizeToFit>
               {value}
             </Text>
-            <Text variant="caption" weight="regular" color="textSecondary" align="center">
+            <Text
+              variant="caption"
+              weight="regular"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.bar}
+            >
               {label}
             </Text>
           </Column>

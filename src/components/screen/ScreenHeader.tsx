@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing, type Tone } from '../../theme';
+import { colors, maxFontScales, spacing, type Tone } from '../../theme';
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
 import { Column, Row } from '../layout/Stack';
 
-const STACK_TITLE_PROPS = { variant: 'title', numberOfLines: 2 } as const;
+const STACK_TITLE_PROPS = {
+  variant: 'title',
+  numberOfLines: 2,
+  maxFontSizeMultiplier: maxFontScales.bar,
+} as const;
 /** A tab's title is one word, which must shrink instead of breaking. */
 const TAB_TITLE_PROPS = {
   variant: 'headline',

@@ -57,6 +57,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               variant="caption"
               color={color}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={maxFontScales.bar}
             >
               {title}

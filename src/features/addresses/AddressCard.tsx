@@ -11,6 +11,7 @@ import {
   joinLabels,
   Row,
   TextButton,
+  useHasLargeText,
 } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
 import { spacing } from '../../theme';
@@ -25,6 +26,7 @@ export function AddressCard({ address, onDelete }: AddressCardProps) {
   const { t } = useTranslation(['addresses', 'common']);
   const navigation = useAppNavigation();
   const setDefault = useSetDefaultAddress();
+  const hasLargeText = useHasLargeText();
   const { title } = describeLabel(address.label);
 
   return (
@@ -34,7 +36,7 @@ export function AddressCard({ address, onDelete }: AddressCardProps) {
         <IconText icon="message-text-outline">{address.instructions}</IconText>
       ) : null}
       <Divider />
-      <Row justify="space-between" style={styles.actions}>
+      <Row justify="space-between" isWrapping={hasLargeText} style={styles.actions}>
         {address.isDefault ? (
           <Badge tone="success" icon="check" label={t('default')} />
         ) : (

@@ -12,7 +12,7 @@ export function OpenToggle({ restaurant }: { restaurant: ManagedRestaurant }) {
   const isSwitchedOn = update.isPending ? update.variables.isOpen === true : restaurant.isOpen;
   const isOpen = isSwitchedOn && !restaurant.isSuspended;
   return (
-    <Row gap="md">
+    <Row>
       <Text
         variant="label"
         maxFontSizeMultiplier={maxFontScales.bar}

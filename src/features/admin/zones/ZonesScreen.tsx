@@ -12,6 +12,7 @@ import {
   ScreenHeader,
   SkeletonList,
   Text,
+  useHasLargeText,
 } from '../../../components';
 import { useAppNavigation } from '../../../lib/navigation';
 import { useFormat } from '../../../lib/useFormat';
@@ -23,10 +24,11 @@ function ZoneCard({ zone }: { zone: AdminZoneRead }) {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   return (
     <Card padding="md" onPress={() => navigation.navigate('ZoneEditor', { zone })}>
       <Row gap="md">
-        <ZoneThumbnail zone={zone} />
+        {!hasLargeText && <ZoneThumbnail zone={zone} />}
         <Column isFlexible>
           <Text variant="subtitle">{zone.name}</Text>
           <Text variant="bodySmall" color="textSecondary">
