@@ -1,4 +1,4 @@
-import { createUser, expect, signInTestLogin } from '../support';
+import { createUser, expect, restartApp, setPhoneState, signInTestLogin } from '../support';
 import { capture, test } from '../support/screenshots';
 
 test('address list', async ({ openPhone, location, t }) => {
@@ -15,6 +15,9 @@ test('address list', async ({ openPhone, location, t }) => {
   await page.getByRole('button', { name: t('addresses:title') }).click();
   await page.getByText(/Chez Mama/).waitFor();
   await capture(page, 'addresses-list');
+  await setPhoneState(page, { isOnline: false });
+  await capture(page, 'addresses-offline');
+  await setPhoneState(page, { isOnline: true });
 
   await page
     .getByRole('button', { name: t('common:actions.delete') })
@@ -32,8 +35,19 @@ test('address list', async ({ openPhone, location, t }) => {
 
 test('address form', async ({ openPhone, t }) => {
   const page = await openPhone({ user: await createUser() });
+  await page.route('**/addresses', () => {});
   await page.getByRole('tab').last().click();
   await page.getByRole('button', { name: t('addresses:title') }).click();
+  await capture(page, 'addresses-loading');
+  await page.unroute('**/addresses');
+
+  await setPhoneState(page, { isOnline: false });
+  await restartApp(page);
+  await page.getByRole('tab').last().click();
+  await page.getByRole('button', { name: t('addresses:title') }).click();
+  await page.getByText(t('common:loadError.title')).waitFor();
+  await capture(page, 'addresses-error');
+  await setPhoneState(page, { isOnline: true });
   await page.getByText(t('addresses:empty.title')).waitFor();
   await capture(page, 'addresses-empty');
 
