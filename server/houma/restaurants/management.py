@@ -8,7 +8,7 @@ from uuid import UUID
 from pydantic import MISSING
 from sqlalchemy.orm import Session
 
-from houma.clock import get_current_time
+from houma.clock import get_current_time, to_local_time
 from houma.errors import ApiError, ErrorCode
 from houma.restaurants.hours import StoredInterval, StoredSchedule
 from houma.restaurants.hours_schemas import DatedSchedule, OpeningInterval
@@ -21,11 +21,15 @@ from houma.users.models import Verification
 
 
 def list_missing_steps(restaurant: Restaurant) -> list[OpeningStep]:
+    today = to_local_time(get_current_time()).date().isoformat()
+    has_dated_hours = any(
+        schedule["hours"] and schedule["endDate"] >= today
+        for schedule in restaurant.dated_schedules
+    )
     completion_by_step = {
         OpeningStep.VERIFICATION: restaurant.verification is Verification.VERIFIED,
         OpeningStep.MENU: bool(restaurant.category_names),
-        OpeningStep.HOURS: bool(restaurant.hours)
-        or any(schedule["hours"] for schedule in restaurant.dated_schedules),
+        OpeningStep.HOURS: bool(restaurant.hours) or has_dated_hours,
     }
     return [step for step, is_complete in completion_by_step.items() if not is_complete]
 

@@ -3,7 +3,7 @@ from datetime import datetime
 import pytest
 
 from tests.factories import create_restaurant
-from tests.restaurants.requests import get_open_state, list_names, patch_settings
+from tests.restaurants.requests import get_my_restaurant, get_open_state, list_names, patch_settings
 
 FRIDAY_NIGHT = [{"day": 4, "open": "18:00", "close": "02:00"}]
 SUNDAY_NIGHT = [{"day": 6, "open": "20:00", "close": "01:00"}]
@@ -118,3 +118,15 @@ def test_customers_do_not_see_a_past_schedule(client, clock):
     clock.move_to(datetime.fromisoformat("2027-04-01T12:00Z"))
 
     assert client.get(f"/restaurants/{restaurant.id}").json()["datedSchedules"] == [upcoming]
+
+
+@pytest.mark.parametrize(
+    ("instant", "is_expected_missing"), [("2027-03-09T12:00Z", False), ("2027-03-10T12:00Z", True)]
+)
+def test_checklist_counts_a_schedule_until_it_ends(client, clock, instant, is_expected_missing):
+    clock.move_to(datetime.fromisoformat(instant))
+    owner = create_restaurant(hours=[], dated_schedules=[RAMADAN]).owner
+
+    missing_steps = get_my_restaurant(client, owner)["restaurant"]["missingSteps"]
+
+    assert ("hours" in missing_steps) == is_expected_missing
