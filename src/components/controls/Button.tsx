@@ -67,7 +67,13 @@ export function Button({
         style,
       ]}
     >
-      <View style={[styles.content, hasAmount && styles.wrapping, isLoading && styles.hidden]}>
+      <View
+        style={[
+          styles.content,
+          hasAmount && count === undefined && styles.wrapping,
+          isLoading && styles.hidden,
+        ]}
+      >
         {count !== undefined && <CountBubble count={count} variant="button" />}
         {icon && <Icon name={icon} color={foreground} />}
         <Text
@@ -98,7 +104,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  // With large text, the amount moves to a second line so that a one-word label stays whole.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   hidden: { opacity: 0 },
   label: { flexShrink: 1 },
   labelBeforeAmount: { flexGrow: 1 },

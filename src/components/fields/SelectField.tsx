@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { maxFontScales } from '../../theme';
 import { Icon } from '../base/Icon';
 import { joinLabels } from '../base/joinLabels';
 import { Text } from '../base/Text';
@@ -28,6 +29,7 @@ export function PickerField({ valueText, placeholder, onPress, ...frameProps }: 
           weight="regular"
           color={valueText ? 'textPrimary' : 'textSecondary'}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.button}
           style={styles.value}
         >
           {valueText ?? placeholder}
