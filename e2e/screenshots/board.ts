@@ -102,7 +102,9 @@ test('order board', async ({ openPhone, location, customer, t }) => {
   await changeOrderStatus(owner, (await placeOrder(customer, restaurant)).id, 'accepted');
   await placeOrder(customer, restaurant);
   await capture(page, 'board-ready');
-  await page.getByText(t('board:history.title')).scrollIntoViewIfNeeded();
+  await page.getByText(t('board:history.title')).click();
+  await capture(page, 'board-new-order-bar');
+  await pressButton(t('common:actions.back'));
   await setPhoneState(page, { isOnline: false });
   await capture(page, 'board-offline');
 });
