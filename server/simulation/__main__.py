@@ -116,6 +116,8 @@ def main(seed):
         try:
             population = create_population(stack, ledger, seed)
             results = asyncio.run(run_simulation(stack, population, ledger))
+        except asyncio.CancelledError:
+            raise click.Abort from None
         finally:
             save_logs(stack)
     print_results(ledger, results)
