@@ -11,8 +11,6 @@ import {
   type TextVariant,
 } from '../../theme';
 
-const MIRRORED_ALIGNMENTS = { start: 'end', center: 'center', end: 'start' } as const;
-
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
@@ -38,20 +36,14 @@ export function Text({
   const contentDirection = detectDirection(content) ?? direction;
   const isOppositeDirection = contentDirection !== direction;
   // A single line is truncated at the end of its own direction, which must not be the name's start.
-  const singleLineStyle = isOppositeDirection &&
-    props.numberOfLines === 1 && {
-      direction: contentDirection,
-      writingDirection: contentDirection,
-      textAlign: MIRRORED_ALIGNMENTS[align],
-    };
+  const writingDirection = props.numberOfLines === 1 ? contentDirection : direction;
 
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         getTextStyle(variant, script, weight),
-        { color: colors[color], textAlign: align, writingDirection: direction },
-        singleLineStyle,
+        { color: colors[color], textAlign: align, writingDirection },
         style,
       ]}
       {...props}
