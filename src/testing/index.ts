@@ -20,5 +20,6 @@ export { createId, createUser } from './factories';
 export { createManagedRestaurant } from './managedRestaurantFactory';
 export { createMenuEditorOptions } from './menuEditorOptions';
 export { createOrderLine, createOrderRead } from './orderFactory';
+export { pressButton } from './pressButton';
 export { renderScreen, renderWithProviders } from './renderScreen';
 export { setAppState, TEST_TOKEN } from './testEnvironment';

@@ -5,6 +5,7 @@ import {
   createCourierUser,
   createId,
   createUser,
+  pressButton,
   renderScreen,
   renderWithProviders,
   replyWithError,
@@ -19,10 +20,6 @@ import { SessionCard } from './SessionCard';
 const user = createUser();
 
 /** The last match, because a sheet repeats the label of the row that opened it. */
-async function pressButton(name) {
-  await fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
-
 async function editName(reply) {
   await renderWithProviders(<ProfileCard user={user} />, {
     user,

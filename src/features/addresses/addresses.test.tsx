@@ -5,6 +5,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import {
   createAddressRead,
   createUser,
+  pressButton,
   renderScreen,
   replyWithError,
   replyWithFailure,
@@ -23,10 +24,6 @@ function renderList(api = {}) {
     api: { 'GET /addresses': [home, work], ...api },
     screens: { AddressForm: AddressFormScreen },
   });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeDetails(text) {

@@ -6,6 +6,7 @@ import {
   createMenuItem,
   createRestaurantDetails,
   createUser,
+  pressButton,
   renderScreen,
   replyWithError,
 } from '../../testing';
@@ -29,10 +30,6 @@ function renderBasket({ restaurant: overrides, serverChanges, item = tajine, ...
   });
 }
 
-async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function getCheckoutButton() {
   return screen.getByRole('button', { name: /^Checkout/ });
 }
@@ -40,7 +37,7 @@ function getCheckoutButton() {
 test('sends a guest to sign-in with Checkout as the destination', async () => {
   const { getLastNavigation } = await renderBasket();
 
-  await pressControl(/^Checkout/);
+  await pressButton(/^Checkout/);
 
   expect(getLastNavigation()).toEqual({
     name: 'SignIn',
@@ -51,7 +48,7 @@ test('sends a guest to sign-in with Checkout as the destination', async () => {
 test('sends a signed-in customer to Checkout', async () => {
   const { getLastNavigation } = await renderBasket({ user: createUser() });
 
-  await pressControl(/^Checkout/);
+  await pressButton(/^Checkout/);
 
   expect(getLastNavigation().name).toBe('Checkout');
 });
@@ -61,7 +58,7 @@ test('blocks a delivery below the minimum, but not a pickup', async () => {
   expect(screen.getByText(/Add 16.00\sMAD to get delivery, or switch to pickup/)).toBeVisible();
   expect(getCheckoutButton()).toBeDisabled();
 
-  await pressControl('Pickup', 'tab');
+  await pressButton('Pickup', 'tab');
 
   expect(getCheckoutButton()).toBeEnabled();
 });
@@ -69,7 +66,7 @@ test('blocks a delivery below the minimum, but not a pickup', async () => {
 test('blocks pickup at a restaurant without it', async () => {
   await renderBasket({ restaurant: { pickupEnabled: false } });
 
-  await pressControl('Pickup', 'tab');
+  await pressButton('Pickup', 'tab');
 
   expect(screen.getByText(/does not offer pickup/)).toBeVisible();
   expect(getCheckoutButton()).toBeDisabled();
@@ -108,9 +105,9 @@ test('edits the options of a line', async () => {
   await renderBasket({ serverChanges: { deliveryFeeMad: 12 } });
   await screen.findByRole('button', { name: /^Checkout, 57.00/ });
 
-  await pressControl(/^Tajine de kefta/);
-  await pressControl(/Frites/, 'checkbox');
-  await pressControl(/^Update, 53.00/);
+  await pressButton(/^Tajine de kefta/);
+  await pressButton(/Frites/, 'checkbox');
+  await pressButton(/^Update, 53.00/);
 
   expect(getBasket().lines).toMatchObject([{ qty: 1, options: [{ name: 'Frites' }] }]);
 });
@@ -118,19 +115,19 @@ test('edits the options of a line', async () => {
 test('edits the note of a line offline', async () => {
   await renderBasket({ phone: { isOnline: false } });
 
-  await pressControl(/^Tajine de kefta/);
+  await pressButton(/^Tajine de kefta/);
   await fireEvent.changeText(screen.getByLabelText('Note for the restaurant'), ' Sans sel ');
-  await pressControl(/^Update/);
+  await pressButton(/^Update/);
 
   expect(getBasket().lines).toMatchObject([{ note: 'Sans sel', unitPriceMad: 45 }]);
 });
 
 test('clears the basket only after confirmation', async () => {
   await renderBasket();
-  await pressControl('Clear');
+  await pressButton('Clear');
   expect(getBasket()).not.toBeNull();
 
-  await pressControl('Clear basket');
+  await pressButton('Clear basket');
 
   expect(await screen.findByText('Your basket is empty')).toBeVisible();
 });

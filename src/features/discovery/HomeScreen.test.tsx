@@ -4,6 +4,7 @@ import { fakeGeocodeService } from '../../../dev/fakes/fakeLocation';
 import {
   createId,
   createRestaurantSummary,
+  pressButton,
   renderScreen,
   replyWithFailure,
   setAppState,
@@ -31,10 +32,6 @@ function renderHome({ reply = createPage([nearby, pickupOnly]), phone } = {}) {
   return renderScreen(HomeScreen, { phone, api: { [LIST_ROUTE]: reply } });
 }
 
-async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 function getLastQuery(api) {
   return api.getRequests(LIST_ROUTE).at(-1).query;
 }
@@ -44,7 +41,7 @@ describe('location', () => {
     await renderHome({ phone: DENIED_PHONE });
     expect(await screen.findByText(/Location is turned off/)).toBeVisible();
 
-    await pressControl(/Maârif, Casablanca/);
+    await pressButton(/Maârif, Casablanca/);
 
     expect(await screen.findByText(nearby.name)).toBeVisible();
   });
@@ -65,7 +62,7 @@ describe('location', () => {
 
   test('uses the position once a blocked permission is granted in Settings', async () => {
     const { services } = await renderHome({ phone: { whenInUsePermission: 'blocked' } });
-    await pressControl('Turn on location');
+    await pressButton('Turn on location');
     expect(services.phone.getState().openedUrls).toHaveLength(1);
 
     services.phone.setState({ whenInUsePermission: 'granted' });
@@ -76,7 +73,7 @@ describe('location', () => {
 
   test('keeps a chosen locality when the position becomes available', async () => {
     const { services } = await renderHome({ phone: DENIED_PHONE });
-    await pressControl(/Maârif, Casablanca/);
+    await pressButton(/Maârif, Casablanca/);
 
     services.phone.setState({ whenInUsePermission: 'granted', position: { lat: 34, lng: -6.8 } });
     await setAppState('active');
@@ -113,7 +110,7 @@ describe('list', () => {
     const { api } = await renderHome();
     await screen.findByText(/Delivery 10/);
 
-    await pressControl('Pickup', 'tab');
+    await pressButton('Pickup', 'tab');
 
     expect(await screen.findByText(nearby.name)).toBeVisible();
     expect(getLastQuery(api).mode).toBe('pickup');
@@ -145,7 +142,7 @@ describe('list', () => {
     await screen.findByText('Could not load');
     api.stub({ [LIST_ROUTE]: createPage([nearby]) });
 
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText(nearby.name)).toBeVisible();
   });
@@ -153,7 +150,7 @@ describe('list', () => {
   test('leads from an empty list to the locality picker', async () => {
     const { getLastNavigation } = await renderHome({ reply: createPage([]) });
 
-    await pressControl('Change neighbourhood');
+    await pressButton('Change neighbourhood');
 
     expect(getLastNavigation().name).toBe('LocalityPicker');
   });
@@ -170,7 +167,7 @@ describe('filters', () => {
 
     await fireEvent.changeText(searchField, 'har');
     await fireEvent.changeText(searchField, ' harira ');
-    await pressControl(/Harira/);
+    await pressButton(/Harira/);
 
     const queries = api.getRequests(LIST_ROUTE).map(request => request.query.query);
     expect(queries).toEqual([undefined, 'harira']);
@@ -184,7 +181,7 @@ describe('filters', () => {
     setFavourite(nearby.id, true);
     const { api } = await renderHome();
 
-    await pressControl('Favourites only', 'checkbox');
+    await pressButton('Favourites only', 'checkbox');
 
     await waitFor(() => expect(getLastQuery(api).restaurantIds).toBe(nearby.id));
   });
@@ -193,7 +190,7 @@ describe('filters', () => {
     const { api } = await renderHome();
     await screen.findByText(nearby.name);
 
-    await pressControl('Favourites only', 'checkbox');
+    await pressButton('Favourites only', 'checkbox');
 
     expect(await screen.findByText('No favourites yet')).toBeVisible();
     expect(api.getRequests(LIST_ROUTE)).toHaveLength(1);

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { showMessage } from 'react-native-flash-message';
 
 import { geocodeService } from '../../services/geocode';
-import { renderWithProviders } from '../../testing';
+import { pressButton, renderWithProviders } from '../../testing';
 import { PinPicker } from './PinPicker';
 
 const RABAT = { lat: 34.02, lng: -6.84 };
@@ -16,10 +16,6 @@ async function renderPicker(phone = {}) {
   );
   services.geocodeService = geocodeService;
   return { onChange };
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('moves the pin to the position of the phone', async () => {

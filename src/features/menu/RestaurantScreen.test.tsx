@@ -6,6 +6,7 @@ import {
   createMenu,
   createMenuItem,
   createRestaurantDetails,
+  pressButton,
   renderScreen,
   replyWithError,
   replyWithFailure,
@@ -36,18 +37,14 @@ function renderRestaurant(overrides = {}, api = {}) {
   });
 }
 
-async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 test('adds an item with its quantity, options and note', async () => {
   await renderRestaurant();
 
-  await pressControl(/Tajine de kefta/);
-  await pressControl(/Frites/, 'checkbox');
-  await pressControl('Increase: Quantity');
+  await pressButton(/Tajine de kefta/);
+  await pressButton(/Frites/, 'checkbox');
+  await pressButton('Increase: Quantity');
   await fireEvent.changeText(screen.getByLabelText('Note for the restaurant'), 'Sans sel');
-  await pressControl(/^Add, 106.00/);
+  await pressButton(/^Add, 106.00/);
 
   expect(await screen.findByRole('button', { name: /^2 View basket 106.00/ })).toBeVisible();
   expect(getBasket().lines).toMatchObject([{ note: 'Sans sel', options: [{ name: 'Frites' }] }]);
@@ -78,15 +75,15 @@ test('explains the quantity limit and keeps the sheet open', async () => {
   replaceBasket(createBasket({ restaurant, lines: [{ ...tajineLine, qty: 20 }] }));
   await renderRestaurant();
 
-  await pressControl(/Tajine de kefta/);
-  await pressControl(/^Add, 45.00/);
+  await pressButton(/Tajine de kefta/);
+  await pressButton(/^Add, 45.00/);
 
   expect(screen.getByText(/at most 20 of this dish/)).toBeVisible();
 });
 
 test('asks before discarding a typed note', async () => {
   await renderRestaurant();
-  await pressControl(/Harira/);
+  await pressButton(/Harira/);
   await fireEvent.changeText(screen.getByLabelText('Note for the restaurant'), 'Bien chaude');
 
   await fireEvent(screen.getByLabelText('Harira'), 'accessibilityEscape');
@@ -99,8 +96,8 @@ test('keeps the basket of another restaurant when the prompt is declined', async
   const basket = getBasket();
   await renderRestaurant();
 
-  await pressControl(/Harira/);
-  await pressControl('Keep my basket');
+  await pressButton(/Harira/);
+  await pressButton('Keep my basket');
 
   expect(getBasket()).toEqual(basket);
 });
@@ -109,9 +106,9 @@ test('replaces the basket of another restaurant after confirmation', async () =>
   replaceBasket(createBasket());
   await renderRestaurant();
 
-  await pressControl(/Harira/);
-  await pressControl('Replace basket');
-  await pressControl(/^Add, 12.00/);
+  await pressButton(/Harira/);
+  await pressButton('Replace basket');
+  await pressButton(/^Add, 12.00/);
 
   expect(getBasket()).toMatchObject({
     restaurant: { id: restaurant.id },
@@ -123,8 +120,8 @@ test('starts a pickup basket outside the delivery area', async () => {
   await renderRestaurant({ deliveryAvailable: false, deliveryEta: null });
   expect(await screen.findByText('Outside delivery area, pickup only')).toBeVisible();
 
-  await pressControl(/Harira/);
-  await pressControl(/^Add, 12.00/);
+  await pressButton(/Harira/);
+  await pressButton(/^Add, 12.00/);
 
   expect(getBasket().mode).toBe('pickup');
 });
@@ -143,7 +140,7 @@ test('lists the weekly hours and the dated schedules', async () => {
     datedSchedules: [{ name: 'Aïd', startDate: '2027-03-09', endDate: '2027-03-11', hours: [] }],
   });
 
-  await pressControl('Hours');
+  await pressButton('Hours');
 
   expect(await screen.findByText('18:00 – 02:00')).toBeVisible();
   expect(screen.getByText('From 9 March 2027 to 11 March 2027')).toBeVisible();
@@ -157,7 +154,7 @@ test('loads the menu on Retry after an error', async () => {
   await screen.findByText('Could not load');
   api.stub({ 'GET /restaurants/:id/menu': createMenu([harira]) });
 
-  await pressControl('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Harira')).toBeVisible();
 });

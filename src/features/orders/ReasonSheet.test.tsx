@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../testing';
+import { pressButton, renderWithProviders } from '../../testing';
 import { ReasonSheet } from './ReasonSheet';
 
 async function renderSheet() {
@@ -16,10 +16,6 @@ async function renderSheet() {
     />,
   );
   return callbacks;
-}
-
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('requires a choice', async () => {

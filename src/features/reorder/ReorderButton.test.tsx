@@ -8,6 +8,7 @@ import {
   createOrderLine,
   createOrderRead,
   createUser,
+  pressButton,
   renderWithProviders,
   replyWithError,
 } from '../../testing';
@@ -58,10 +59,6 @@ async function pressOrderAgain({ items = [tajine, harira], ...scenario }: Scenar
   });
   await fireEvent.press(screen.getByRole('button', { name: 'Order again' }));
   return view;
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an unchanged order fills the basket with its options and notes, and opens it', async () => {

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '../../components';
-import { createUser, renderScreen, replyWithError, replyWithFailure } from '../../testing';
+import {
+  createUser,
+  pressButton,
+  renderScreen,
+  replyWithError,
+  replyWithFailure,
+} from '../../testing';
 import { useAccountStore, useSessionStore } from '../session/sessionStore';
 import { SignInCodeScreen } from './SignInCodeScreen';
 import { SignInScreen } from './SignInScreen';
@@ -14,10 +20,6 @@ const session = { token: 'new-token', user: courier };
 function CheckoutButton() {
   const openSignedIn = useOpenSignedIn();
   return <Button label="Checkout" onPress={() => openSignedIn({ name: 'Checkout' })} />;
-}
-
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function renderSignIn(api, Subject = SignInScreen) {

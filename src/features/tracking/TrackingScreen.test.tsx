@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import type { OrderRead } from '../../api/generated';
@@ -8,6 +8,7 @@ import {
   createId,
   createOrderRead,
   createUser,
+  pressButton,
   renderScreen,
   replyWithError,
   replyWithFailure,
@@ -32,10 +33,6 @@ async function renderTracking(overrides: Partial<OrderRead>) {
   });
   await screen.findByText('Order #1042');
   return { ...view, order };
-}
-
-function pressButton(name: string | RegExp) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 function createPosition(ageSeconds: number, lat: number) {
