@@ -119,7 +119,7 @@ export function RestaurantList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: BOTTOM_BAR_CLEARANCE },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: BOTTOM_BAR_CLEARANCE },
   header: { paddingTop: HEADER_OVERLAP + spacing.md, paddingBottom: spacing.md },
   entry: { paddingBottom: spacing.md },
 });
