@@ -1,3 +1,4 @@
+import { afterEach, beforeEach } from '@jest/globals';
 import { timeoutManager } from '@tanstack/react-query';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 

@@ -2,7 +2,7 @@ import { type AmountError, parseAmount, toCentimes, toMad } from '../../lib/mone
 
 const BANKNOTE_MAD = 100;
 
-export type CashChange =
+type CashChange =
   | { isValid: true; amountMad: number | null }
   | { isValid: false; reason: AmountError | 'belowTotal' };
 

@@ -2,7 +2,7 @@ import type { OrderCreate } from '../../api/generated';
 import type { Basket } from '../basket/basket';
 import { calculateBasketPrices, calculateLinePrice } from '../basket/pricing';
 
-export type DeliveryChoices = { addressId: string | null; cashChangeForMad: number | null };
+type DeliveryChoices = { addressId: string | null; cashChangeForMad: number | null };
 
 function buildOrderLines({ lines }: Basket): OrderCreate['lines'] {
   return lines.map(line => ({
