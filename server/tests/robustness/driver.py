@@ -1,6 +1,6 @@
 import json
 from typing import NamedTuple
-from urllib.parse import urlencode
+from urllib.parse import quote, urlencode
 
 import pytest
 
@@ -34,7 +34,11 @@ class OperationDriver:
             self.restore_scenario()
 
     def send_request(self, user, values):
-        path = self.operation.path.format_map(values["path"])
+        segments = {
+            name: quote(str(value), safe="", errors="surrogatepass")
+            for name, value in values["path"].items()
+        }
+        path = self.operation.path.format_map(segments)
         parameters = {name: value for name, value in values["query"].items() if value is not None}
         query = urlencode(parameters, doseq=True, errors="surrogatepass")
         headers = self.scenario.headers_by_user[user] | values["header"]

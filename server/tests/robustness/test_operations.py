@@ -47,6 +47,7 @@ CHECKS = [
 ROLES = ["guest", "customer", "staff", "courier", "administrator"]
 # /health takes no input, and answers 503 while no worker runs.
 SCHEMA = schemathesis.openapi.from_dict(DOCUMENT).exclude(path="/health")
+SCHEMA.config.generation.update(with_security_parameters=False)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 INVALID_TEXTS = ["a\x00b", "a\ud800b"]
@@ -90,6 +91,8 @@ def list_bad_values(name, valid_value):
         return INVALID_TEXTS, EXTREME_DATES
     if valid_value == examples.VALUES_BY_FORMAT["date-time"]:
         return INVALID_TEXTS, EXTREME_TIMES
+    if str(name).endswith("Id"):
+        return INVALID_TEXTS, [str(UUID(int=0))]
     if name == "query":
         # In a URL, the bytes of a surrogate are decoded as U+FFFD.
         return INVALID_TEXTS[:1], INVALID_TEXTS[1:] + EXTREME_TEXTS
@@ -103,7 +106,7 @@ def test_each_field_refuses_invalid_values_and_survives_extreme_ones(driver):
 
     failures = []
     for path, valid_value in examples.list_fields(values):
-        if path[0] in ("path", "header"):
+        if path[0] == "header":
             continue
         invalid_values, extreme_values = list_bad_values(path[-1], valid_value)
         for value in [*invalid_values, *extreme_values, None]:
@@ -123,17 +126,23 @@ def insert_references(value, references):
     return value
 
 
+def build_case_strategy(operation, path_parameters):
+    has_input = operation.body or operation.query or operation.headers
+    modes = GenerationMode if has_input else [GenerationMode.POSITIVE]
+    return strategies.one_of(
+        [operation.as_strategy(mode, path_parameters=path_parameters) for mode in modes]
+    )
+
+
 def test_generated_requests_get_documented_responses_in_every_role(driver, live_client):
     user, references, values = driver.find_valid_request()
 
     @seed(FUZZ_SEED)
     @FUZZ_SETTINGS
-    @given(strategies.one_of([driver.operation.as_strategy(mode) for mode in GenerationMode]))
+    @given(build_case_strategy(driver.operation, values["path"]))
     def send_case(case):
-        case.path_parameters = values["path"]
         case.query = insert_references(case.query, references)
         case.body = insert_references(case.body, references)
-        case.headers.pop("Authorization", None)
         for name in dict.fromkeys([*ROLES, user]):
             headers = driver.scenario.headers_by_user[name]
             response = case.call(str(live_client.base_url), session, headers)
