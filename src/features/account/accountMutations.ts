@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 
 import type { ApiError } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
@@ -9,6 +9,7 @@ import {
   updateCurrentUser,
   type UserRead,
 } from '../../api/generated';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
@@ -19,7 +20,7 @@ import { setUser } from '../session/sessionStore';
 const SIGN_OUT_TIMEOUT_MS = 4000;
 
 export function useUpdateName(): UseMutationResult<UserRead, ApiError, string> {
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn: name => callApi(updateCurrentUser({ body: { name } })),
     onSuccess: setUser,
   });
@@ -30,7 +31,7 @@ export function useSignOut(): UseMutationResult<void, ApiError, void> {
   const services = useServices();
   const queryClient = useQueryClient();
   const isOnlineCourier = useCourier()?.online;
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationKey: END_SESSION_MUTATION_KEY,
     async mutationFn() {
       const options = { timeout: SIGN_OUT_TIMEOUT_MS };
@@ -50,7 +51,7 @@ export function useSignOut(): UseMutationResult<void, ApiError, void> {
 export function useDeleteAccount(): UseMutationResult<void, ApiError, void> {
   const services = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationKey: END_SESSION_MUTATION_KEY,
     mutationFn: () => callApi(deleteCurrentUser()),
     onSuccess() {

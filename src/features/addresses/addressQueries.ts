@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { hasErrorCode } from '../../api/ApiError';
@@ -11,6 +11,7 @@ import {
   listAddresses,
   updateAddress,
 } from '../../api/generated';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { createIdempotencyKey } from '../../lib/idempotencyKey';
 import { useIsSignedIn } from '../session/sessionStore';
 
@@ -39,7 +40,7 @@ function useAddressMutation<Variables, Result>(
   applyResult: (addresses: AddressRead[], result: Result, variables: Variables) => AddressRead[],
 ) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn,
     onSuccess(result, variables) {
       queryClient.setQueryData<AddressRead[]>(ADDRESSES_QUERY_KEY, (addresses = []) =>

@@ -2,17 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useRef } from 'react';
 
 import type { ApiError } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
 import { type AdminOverview, getAdminOverview } from '../../api/generated';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { CURSOR_PAGING } from '../queryViews/cursorPaging';
 
 const ADMIN_KEY = 'admin';
@@ -56,26 +55,12 @@ export function useAdminMutation<Variables>(
 ): UseMutationResult<unknown, ApiError, Variables> {
   const queryClient = useQueryClient();
   const refetchQueries = () => queryClient.invalidateQueries({ queryKey: [ADMIN_KEY] });
-  // `isPending` disables a button only at the next render, which a double tap can precede.
-  const isRequestPendingRef = useRef(false);
-  const mutation = useMutation<unknown, ApiError, Variables>({
+  return useDeduplicatedMutation({
     mutationFn: sendRequest,
     onSuccess: refetchQueries,
     // A refusal usually means that the data has changed. The error does not wait for the refetch.
     onError: () => void refetchQueries(),
-    onSettled: () => {
-      isRequestPendingRef.current = false;
-    },
   });
-  return {
-    ...mutation,
-    mutate: (...parameters) => {
-      if (!isRequestPendingRef.current) {
-        isRequestPendingRef.current = true;
-        mutation.mutate(...parameters);
-      }
-    },
-  };
 }
 
 export function useAdminOverview(): UseQueryResult<AdminOverview> {

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { callApi } from '../../api/callApi';
 import {
@@ -7,13 +7,14 @@ import {
   recordPayment,
   recordRefund,
 } from '../../api/generated';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { CASH_KEY, type StatementRef } from './cashQueries';
 
 /** Also refetches after a failure: a request that timed out may have been recorded. */
 function useCashMutation<Variables>(sendRequest: (variables: Variables) => Promise<PaymentRead>) {
   const queryClient = useQueryClient();
   const refreshCash = () => queryClient.invalidateQueries({ queryKey: [CASH_KEY] });
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn: sendRequest,
     onSuccess: refreshCash,
     onError: () => void refreshCash(),

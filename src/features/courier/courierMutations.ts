@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
@@ -13,6 +13,7 @@ import {
   submitCourierApplication,
   updateCourierPosition,
 } from '../../api/generated';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
 import { useServices } from '../../services/ServicesContext';
@@ -25,7 +26,7 @@ function useCourierMutation<Variables = void>(
   sendRequest: (variables: Variables) => Promise<CourierState>,
 ) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn: sendRequest,
     onSuccess: state => storeCourierState(queryClient, state),
     onError: () => refreshCourierState(queryClient),
@@ -70,7 +71,7 @@ export function useDeclineOffer(offerId: string) {
 
 export function useAcceptOffer(offerId: string) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn: () => callApi(acceptJobOffer({ path: { offerId } })),
     onSuccess: order => {
       storeOrder(queryClient, order);

@@ -1,9 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { callApi } from '../../api/callApi';
 import { type OrderRead, type ReasonCode, releaseJob } from '../../api/generated';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { Button, ConfirmSheet, type SheetProps, showToast } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
 import { updateCachedCourier } from '../courier/courierState';
@@ -20,7 +21,7 @@ function ReleaseSheet({ orderId, ...sheetProps }: OrderSheetProps) {
   const { t } = useTranslation('delivery');
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
-  const release = useMutation({
+  const release = useDeduplicatedMutation({
     mutationFn: () => callApi(releaseJob({ path: { orderId } })),
     onSuccess: () => {
       updateCachedCourier(queryClient, { activeOrderId: null });

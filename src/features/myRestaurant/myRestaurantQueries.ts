@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  type UseMutationOptions,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type UseMutationOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { callApi } from '../../api/callApi';
 import {
@@ -18,6 +13,7 @@ import {
   updateRestaurantSettings,
 } from '../../api/generated';
 import { useRealtimeEvent } from '../../api/realtimeHooks';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { getUser, useIsSignedIn } from '../session/sessionStore';
 import { refreshUserInBackground } from '../session/useAccountSync';
 
@@ -70,7 +66,7 @@ export function useRestaurantMutation<Variables = void>(
   mutationFn: (variables: Variables) => Promise<ManagedRestaurant>,
 ) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn,
     onSuccess: restaurant =>
       queryClient.setQueryData<MyRestaurant>(
@@ -88,7 +84,7 @@ export function useRefetchingMutation<Variables = void>(
   const queryClient = useQueryClient();
   const refetchAll = () => queryClient.invalidateQueries({ queryKey: myRestaurantKeys.all });
   // A refusal often means that a colleague's change has made the screen stale.
-  return useMutation({
+  return useDeduplicatedMutation({
     ...options,
     mutationFn,
     onSuccess: refetchAll,

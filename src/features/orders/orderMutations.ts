@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { callApi } from '../../api/callApi';
 import {
@@ -7,6 +7,7 @@ import {
   type OrderStatusUpdate,
   updateOrderStatus,
 } from '../../api/generated';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { refreshOrder, storeOrder } from './orderCache';
 
 /** A failure refetches the order: after a conflict or a timeout, the cached one may be stale. */
@@ -15,7 +16,7 @@ export function useOrderMutation<Variables = void>(
   sendRequest: (variables: Variables) => Promise<OrderRead>,
 ) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn: sendRequest,
     onSuccess: order => storeOrder(queryClient, order),
     onError: () => void refreshOrder(queryClient, orderId),

@@ -1,9 +1,10 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiError } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
 import { requestSignInCode } from '../../api/generated';
 import { getServerNowMs } from '../../api/serverClock';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { createPersistedStore } from '../../services/persistedStore';
 
 type CodeRequest = { phone: string | null; resendAtMs: number; lifetimeSeconds: number };
@@ -34,5 +35,5 @@ async function requestCode(phone: string): Promise<void> {
 }
 
 export function useRequestCode(): UseMutationResult<void, ApiError, string> {
-  return useMutation({ mutationFn: requestCode });
+  return useDeduplicatedMutation({ mutationFn: requestCode });
 }

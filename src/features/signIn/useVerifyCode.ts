@@ -1,8 +1,9 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiError } from '../../api/ApiError';
 import { callApi } from '../../api/callApi';
 import { verifySignInCode } from '../../api/generated';
+import { useDeduplicatedMutation } from '../../api/useDeduplicatedMutation';
 import { type Destination, useAppNavigation } from '../../lib/navigation';
 import { useServices } from '../../services/ServicesContext';
 import { startSession } from '../session/sessionLifecycle';
@@ -22,7 +23,7 @@ export function useVerifyCode(
   const navigation = useAppNavigation();
   const { model, appVersion } = services.deviceDetails;
 
-  return useMutation({
+  return useDeduplicatedMutation({
     async mutationFn(answer) {
       const body = { phone, ...answer, deviceModel: model || undefined, appVersion };
       const { token, user } = await callApi(verifySignInCode({ body }));

@@ -1,11 +1,11 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import { useAdminMutation } from './adminQueries';
+import { useDeduplicatedMutation } from './useDeduplicatedMutation';
 
 function renderMutation(sendRequest: (name: string) => Promise<void>) {
   const client = new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } });
-  return renderHook(() => useAdminMutation(sendRequest), {
+  return renderHook(() => useDeduplicatedMutation({ mutationFn: sendRequest }), {
     wrapper: ({ children }) => (
       <QueryClientProvider client={client}>{children}</QueryClientProvider>
     ),
@@ -34,4 +34,17 @@ test('sends the request again after a failure', async () => {
   await act(() => result.current.mutate('Agdal'));
 
   await waitFor(() => expect(result.current.isSuccess).toBe(true));
+});
+
+test('sends a call with other variables while one is pending', async () => {
+  const sendRequest = jest.fn().mockResolvedValue(undefined);
+  const { result } = await renderMutation(sendRequest);
+
+  await act(() => {
+    result.current.mutate('Agdal');
+    result.current.mutate('Hassan');
+  });
+
+  await waitFor(() => expect(result.current.isSuccess).toBe(true));
+  expect(sendRequest).toHaveBeenCalledTimes(2);
 });
