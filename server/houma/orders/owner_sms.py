@@ -49,7 +49,7 @@ def send_owner_sms(runtime: Runtime) -> None:
             select(User.phone, User.language, claimed.c.number)
             .join(RestaurantMember, RestaurantMember.user_id == User.id)
             .join(claimed, claimed.c.restaurant_id == RestaurantMember.restaurant_id)
-            .where(RestaurantMember.role == MemberRole.OWNER)
+            .where(RestaurantMember.role == MemberRole.OWNER, User.banned_at.is_(None))
         ).all()
     for phone, language, number in recipients:
         template = UNSEEN_ORDER_SMS[select_sms_language(runtime.settings, language)]

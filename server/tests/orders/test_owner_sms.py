@@ -1,7 +1,9 @@
 import pytest
 
+from houma.clock import get_current_time
 from houma.orders.owner_sms import send_owner_sms
 from houma.orders.texts import UNSEEN_ORDER_SMS
+from houma.restaurants.models import MemberRole
 from houma.users.models import Language
 from tests.factories import create_member, create_restaurant
 from tests.order_steps import set_status
@@ -35,6 +37,13 @@ def test_only_own_staff_can_mark_an_order_displayed(
     clock.shift(120)
 
     assert len(list_sms_phones(runtime)) == expected_count
+
+
+def test_banned_owner_gets_no_sms(runtime, clock, restaurant, order):
+    create_member(restaurant, role=MemberRole.OWNER, banned_at=get_current_time())
+    clock.shift(120)
+
+    assert list_sms_phones(runtime) == [restaurant.owner.phone]
 
 
 def test_cancelled_order_sends_no_sms(client, runtime, clock, customer, order):
