@@ -65,7 +65,7 @@ module.exports = [
             ...layerZones,
             {
               target: ['./index.js', './src'],
-              from: ['./dev', './e2e', './scripts', './src/testing'],
+              from: ['./dev', './e2e', './scripts'],
               message: 'Production code never imports development or test code.',
             },
             {

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { refreshUser } from './features/session/refreshUser';
 import { switchRole } from './features/session/sessionStore';
-import { createManagedRestaurant, createUser, replyWithError } from './testing';
-import { renderApp } from './testing/renderApp';
+import { createManagedRestaurant, createUser, replyWithError } from '../dev/testing';
+import { renderApp } from '../dev/testing/renderApp';
 
 const courier = createUser({ roles: ['customer', 'courier'] });
 const OFFLINE = { isOnline: false };

@@ -3,7 +3,7 @@ import { MutationObserver, useQuery } from '@tanstack/react-query';
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 
 import { Text } from '../components';
-import { createUser, renderWithProviders, setAppState } from '../testing';
+import { createUser, renderWithProviders, setAppState } from '../../dev/testing';
 import { callApi } from './callApi';
 import { PUBLIC_QUERY_OPTIONS } from './deviceCache';
 import { signOutUser } from './generated';

@@ -1,7 +1,7 @@
 import { createServer, type RequestListener } from 'node:http';
 import { once } from 'node:events';
 
-import { createUser } from '../testing/factories';
+import { createUser } from '../../dev/testing/factories';
 import { configureApiClient } from './apiClient';
 import { callApi } from './callApi';
 import { getCurrentUser } from './generated';

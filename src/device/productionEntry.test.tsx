@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, NativeModules } from 'react-native';
 import notifee from 'react-native-notify-kit';
 
-import { installApiStub } from '../testing/apiStub';
+import { installApiStub } from '../../dev/testing/apiStub';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));

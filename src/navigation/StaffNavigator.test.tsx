@@ -3,10 +3,10 @@ import { showMessage } from 'react-native-flash-message';
 
 import type { OrderRead } from '../api/generated';
 import { switchRole } from '../features/session/sessionStore';
-import { createDelivery, createManagedRestaurant } from '../testing';
-import { pressButton } from '../testing/pressButton';
-import { renderApp } from '../testing/renderApp';
-import { createPlacedOrder, STAFF_USER } from '../testing/renderBoard';
+import { createDelivery, createManagedRestaurant } from '../../dev/testing';
+import { pressButton } from '../../dev/testing/pressButton';
+import { renderApp } from '../../dev/testing/renderApp';
+import { createPlacedOrder, STAFF_USER } from '../../dev/testing/renderBoard';
 
 const delivery = createDelivery({ dispatch: 'self' });
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { BackButton, LeaveGuard } from '..';
-import { renderScreen } from '../../testing';
+import { renderScreen } from '../../../dev/testing';
 
 async function pressBackOnForm(hasUnsavedChanges: boolean) {
   function FormScreen() {

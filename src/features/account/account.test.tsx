@@ -10,7 +10,7 @@ import {
   renderWithProviders,
   replyWithError,
   replyWithFailure,
-} from '../../testing';
+} from '../../../dev/testing';
 import { useAccountStore } from '../session/sessionStore';
 import { AccountScreen } from './AccountScreen';
 import { ProfileCard } from './ProfileCard';

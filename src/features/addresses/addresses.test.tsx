@@ -9,7 +9,7 @@ import {
   renderScreen,
   replyWithError,
   replyWithFailure,
-} from '../../testing';
+} from '../../../dev/testing';
 import { AddressFormScreen } from './AddressFormScreen';
 import { getLabelKind } from './addressLabel';
 import { AddressListScreen } from './AddressListScreen';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createUser, renderScreen, setAppState } from '../../testing';
+import { createUser, renderScreen, setAppState } from '../../../dev/testing';
 import { AlertsScreen } from './AlertsScreen';
 import { ARRIVAL_TIMEOUT_MS } from './useAlertTest';
 

@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { showMessage } from 'react-native-flash-message';
 
 import { pressNotification } from '../../../dev/fakes/fakeAlerts';
-import { createUser, renderScreen, setAppState } from '../../testing';
+import { createUser, renderScreen, setAppState } from '../../../dev/testing';
 import { useAccountStore, useSessionStore } from '../session/sessionStore';
 import { usePushNotifications } from './usePushNotifications';
 

@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { ServicesContext } from '../../services/ServicesContext';
-import { setAppState } from '../../testing';
+import { setAppState } from '../../../dev/testing';
 import { useBackgroundAlerts } from './useBackgroundAlerts';
 
 async function renderCallers(initialProps: boolean[]) {

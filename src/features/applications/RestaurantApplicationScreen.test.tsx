@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ManagedRestaurant } from '../../api/generated';
-import { createManagedRestaurant, createUser, renderScreen } from '../../testing';
+import { createManagedRestaurant, createUser, renderScreen } from '../../../dev/testing';
 import { RestaurantApplicationScreen } from './RestaurantApplicationScreen';
 
 const RESUBMIT_ROUTE = 'PUT /restaurants/:id/application';

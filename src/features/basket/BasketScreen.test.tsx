@@ -9,7 +9,7 @@ import {
   pressButton,
   renderScreen,
   replyWithError,
-} from '../../testing';
+} from '../../../dev/testing';
 import { createLine } from './basket';
 import { BasketScreen } from './BasketScreen';
 import { getBasket, replaceBasket } from './basketStore';

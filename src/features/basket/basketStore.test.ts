@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { hydratePersistedStores } from '../../services/persistedStore';
-import { createBasket, createBasketLine, createRestaurantDetails } from '../../testing';
+import { createBasket, createBasketLine, createRestaurantDetails } from '../../../dev/testing';
 import {
   addLine,
   applyBasketChanges,

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { showMessage } from 'react-native-flash-message';
 
-import { createId, createOrderLine, replyWithError, replyWithFailure } from '../../testing';
-import { pressButton } from '../../testing/pressButton';
-import { acceptOrder, createPlacedOrder, renderBoard } from '../../testing/renderBoard';
+import { createId, createOrderLine, replyWithError, replyWithFailure } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/pressButton';
+import { acceptOrder, createPlacedOrder, renderBoard } from '../../../dev/testing/renderBoard';
 
 const STATUS_ROUTE = 'PATCH /orders/:id/status';
 const COURIER = { name: 'Youssef Amrani', phone: '+212600000003' };

@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 
-import { setAppState } from '../../testing';
-import { acceptOrder, createPlacedOrder, renderBoard } from '../../testing/renderBoard';
+import { setAppState } from '../../../dev/testing';
+import { acceptOrder, createPlacedOrder, renderBoard } from '../../../dev/testing/renderBoard';
 import { useOrderSummary } from './useOrderSummary';
 
 // Each render of a card calls this hook once.

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { StatementRead } from '../../api/generated';
-import { createId, createUser, renderScreen, replyWithFailure } from '../../testing';
+import { createId, createUser, renderScreen, replyWithFailure } from '../../../dev/testing';
 import type { CashSide } from './cashQueries';
 import { EarningsScreen } from './EarningsScreen';
 import { StatementScreen } from './StatementScreen';

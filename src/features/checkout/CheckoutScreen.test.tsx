@@ -5,13 +5,13 @@ import {
   createBasketLine,
   createOrderRead,
   replyWithError,
-} from '../../testing';
+} from '../../../dev/testing';
 import {
   getPlaceOrderButton,
   homeAddress,
   pressButton,
   renderCheckout,
-} from '../../testing/renderCheckout';
+} from '../../../dev/testing/renderCheckout';
 import { getBasket } from '../basket/basketStore';
 
 const workAddress = createAddressRead({ label: 'Work', details: '112 Palmiers', lat: 33.6 });

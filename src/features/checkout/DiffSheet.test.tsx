@@ -1,7 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createBasketLine, createOrderRead, replyWithError } from '../../testing';
-import { getPlaceOrderButton, pressButton, renderCheckout } from '../../testing/renderCheckout';
+import { createBasketLine, createOrderRead, replyWithError } from '../../../dev/testing';
+import {
+  getPlaceOrderButton,
+  pressButton,
+  renderCheckout,
+} from '../../../dev/testing/renderCheckout';
 import { getBasket } from '../basket/basketStore';
 
 const lineA = createBasketLine({ name: 'Tajine', unitPriceMad: 45, qty: 2 });

@@ -8,13 +8,13 @@ import {
   createUser,
   replyWithError,
   replyWithFailure,
-} from '../../testing';
+} from '../../../dev/testing';
 import {
   getPlaceOrderButton,
   openCheckout,
   pressButton,
   renderCheckout,
-} from '../../testing/renderCheckout';
+} from '../../../dev/testing/renderCheckout';
 import { getBasket, replaceBasket } from '../basket/basketStore';
 import { getUser } from '../session/sessionStore';
 

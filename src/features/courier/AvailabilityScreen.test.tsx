@@ -9,7 +9,7 @@ import {
   createUser,
   renderScreen,
   setAppState,
-} from '../../testing';
+} from '../../../dev/testing';
 import { AvailabilityScreen } from './AvailabilityScreen';
 import { useCourierPresence } from './useCourierPresence';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createCourier, createUser, renderScreen, replyWithFailure } from '../../testing';
+import { createCourier, createUser, renderScreen, replyWithFailure } from '../../../dev/testing';
 import { CourierApplicationScreen } from './CourierApplicationScreen';
 import { useCourierEvents } from './courierState';
 

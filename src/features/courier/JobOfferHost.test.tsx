@@ -9,7 +9,7 @@ import {
   renderWithProviders,
   replyWithError,
   replyWithFailure,
-} from '../../testing';
+} from '../../../dev/testing';
 import { useSessionStore } from '../session/sessionStore';
 import { useCourierEvents } from './courierState';
 import { JobOfferHost } from './JobOfferHost';

@@ -8,7 +8,7 @@ import {
   renderScreen,
   replyWithError,
   replyWithFailure,
-} from '../../testing';
+} from '../../../dev/testing';
 import { DeliveryScreen } from './DeliveryScreen';
 
 const STATUS_ROUTE = 'PATCH /orders/:id/status';
@@ -121,7 +121,7 @@ test('reports a failed delivery with its reason', async () => {
   ]);
 });
 
-test('says that the order was reassigned when a step finds it gone', async () => {
+test('says that the order was reassigned when a step returns not_found', async () => {
   const notFound = replyWithError('not_found', 404);
   const { api } = await renderDelivery(createDelivery(), { api: { [STATUS_ROUTE]: notFound } });
   await screen.findByRole('button', { name: 'Picked up' });

@@ -10,7 +10,7 @@ import {
   replyWithFailure,
   setAppState,
   TEST_TOKEN,
-} from '../../testing';
+} from '../../../dev/testing';
 import { useCourierEvents } from '../courier/courierState';
 import { storeOrder } from '../orders/orderCache';
 import { useOrderEvents } from '../orders/useOrderEvents';

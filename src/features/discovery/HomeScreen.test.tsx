@@ -8,7 +8,7 @@ import {
   renderScreen,
   replyWithFailure,
   setAppState,
-} from '../../testing';
+} from '../../../dev/testing';
 import { getBrowsingLocation } from '../location/browsingLocationStore';
 import { setFavourite } from '../restaurant/favouritesStore';
 import { HomeScreen } from './HomeScreen';

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { showMessage } from 'react-native-flash-message';
 
 import { geocodeService } from '../../services/geocode';
-import { pressButton, renderWithProviders } from '../../testing';
+import { pressButton, renderWithProviders } from '../../../dev/testing';
 import { PinPicker } from './PinPicker';
 
 const RABAT = { lat: 34.02, lng: -6.84 };

@@ -10,7 +10,7 @@ import {
   renderScreen,
   replyWithError,
   replyWithFailure,
-} from '../../testing';
+} from '../../../dev/testing';
 import { createLine } from '../basket/basket';
 import * as basketStore from '../basket/basketStore';
 import { RestaurantScreen } from './RestaurantScreen';

@@ -6,8 +6,8 @@ import {
   createMenuItem,
   renderScreen,
   replyWithFailure,
-} from '../../testing';
-import { pressButton } from '../../testing/pressButton';
+} from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { buildEditorRows } from './editorRows';
 import { MenuEditorScreen } from './MenuEditorScreen';
 import { MenuSortScreen } from './MenuSortScreen';

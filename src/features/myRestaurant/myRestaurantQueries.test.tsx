@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createUser, renderWithProviders } from '../../testing';
+import { createUser, renderWithProviders } from '../../../dev/testing';
 import { getUser } from '../session/sessionStore';
 import { useMyRestaurant } from './myRestaurantQueries';
 

@@ -8,7 +8,7 @@ import {
   renderScreen,
   replyWithFailure,
   type StubbedRequest,
-} from '../../testing';
+} from '../../../dev/testing';
 import { useOrderEvents } from '../orders/useOrderEvents';
 import { OrderHistoryScreen } from './OrderHistoryScreen';
 

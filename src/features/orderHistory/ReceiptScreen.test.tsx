@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createOrderRead, createUser, renderScreen } from '../../testing';
+import { createOrderRead, createUser, renderScreen } from '../../../dev/testing';
 import { ReceiptScreen } from './ReceiptScreen';
 
 test('shows an address saved as "Maison" under its label in the current language', async () => {

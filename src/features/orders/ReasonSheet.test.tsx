@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, renderWithProviders } from '../../testing';
+import { pressButton, renderWithProviders } from '../../../dev/testing';
 import { ReasonSheet } from './ReasonSheet';
 
 async function renderSheet() {

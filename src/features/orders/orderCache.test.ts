@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
-import { createOrderRead } from '../../testing';
+import { createOrderRead } from '../../../dev/testing';
 import {
   keepNewestOrder,
   keepNewestOrders,

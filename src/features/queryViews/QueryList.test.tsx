@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../api/ApiError';
 import { Text } from '../../components';
-import { renderScreen } from '../../testing';
+import { renderScreen } from '../../../dev/testing';
 import { CURSOR_PAGING } from './cursorPaging';
 import { QueryList } from './QueryList';
 

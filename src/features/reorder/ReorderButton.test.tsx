@@ -11,13 +11,13 @@ import {
   pressButton,
   renderWithProviders,
   replyWithError,
-} from '../../testing';
+} from '../../../dev/testing';
 import {
   createBasket,
   createMenu,
   createMenuItem,
   createRestaurantDetails,
-} from '../../testing/catalogFactories';
+} from '../../../dev/testing/catalogFactories';
 import { getBasket, replaceBasket } from '../basket/basketStore';
 import { ReorderButton } from './ReorderButton';
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { Text } from '../../components';
-import { renderWithProviders } from '../../testing';
+import { renderWithProviders } from '../../../dev/testing';
 import { ErrorBoundary } from './ErrorBoundary';
 
 test('shows a rendering error, and renders the screens again on Retry', async () => {

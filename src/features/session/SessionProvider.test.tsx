@@ -4,7 +4,7 @@ import { showMessage } from 'react-native-flash-message';
 import { Text } from '../../components';
 import { i18n } from '../../i18n';
 import { createPersistedStore } from '../../services/persistedStore';
-import { createUser, renderWithProviders, replyWithError } from '../../testing';
+import { createUser, renderWithProviders, replyWithError } from '../../../dev/testing';
 import { chooseLanguage, useLanguageStore } from './languageStore';
 import { refreshUser } from './refreshUser';
 import { useActiveRole, useUser } from './sessionStore';
@@ -30,7 +30,7 @@ test('restores the last known user and role without a request', async () => {
   expect(api.getRequests()).toEqual([]);
 });
 
-test('forgets a stored user whose token is gone', async () => {
+test('discards a stored user whose token is missing', async () => {
   await renderSession({ user: courier, phone: { token: null } });
 
   expect(screen.getByText('Guest as customer')).toBeOnTheScreen();

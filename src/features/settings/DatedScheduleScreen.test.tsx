@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createManagedRestaurant, createUser, renderScreen } from '../../testing';
+import { createManagedRestaurant, createUser, renderScreen } from '../../../dev/testing';
 import { DatedScheduleScreen } from './DatedScheduleScreen';
 
 const SETTINGS_ROUTE = 'PATCH /restaurants/:id/settings';

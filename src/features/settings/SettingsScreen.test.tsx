@@ -1,7 +1,12 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { ManagedRestaurant } from '../../api/generated';
-import { createManagedRestaurant, createUser, renderScreen, replyWithFailure } from '../../testing';
+import {
+  createManagedRestaurant,
+  createUser,
+  renderScreen,
+  replyWithFailure,
+} from '../../../dev/testing';
 import { SettingsScreen } from './SettingsScreen';
 
 const SETTINGS_ROUTE = 'PATCH /restaurants/:id/settings';
@@ -127,4 +132,16 @@ test('shows the rejection reason to staff, who cannot resubmit', async () => {
 
   expect(screen.getByText(/Application rejected: .Wrong address/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Correct' })).toBeNull();
+});
+
+test('explains why a thirteenth dated schedule cannot be added', async () => {
+  const datedSchedules = Array.from({ length: 12 }, (_, index) => {
+    const date = `2090-01-${10 + index}`;
+    return { name: `Holiday ${index}`, startDate: date, endDate: date, hours: [] };
+  });
+
+  await renderSettings({ datedSchedules });
+
+  expect(screen.getByText('12 periods at most. Delete one to add another.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Add a period/ })).toBeNull();
 });

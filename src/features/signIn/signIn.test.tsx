@@ -7,7 +7,7 @@ import {
   renderScreen,
   replyWithError,
   replyWithFailure,
-} from '../../testing';
+} from '../../../dev/testing';
 import { useAccountStore, useSessionStore } from '../session/sessionStore';
 import { SignInCodeScreen } from './SignInCodeScreen';
 import { SignInScreen } from './SignInScreen';

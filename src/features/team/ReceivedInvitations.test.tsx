@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ManagedRestaurant } from '../../api/generated';
-import { createId, createManagedRestaurant, createUser, renderScreen } from '../../testing';
-import { pressButton } from '../../testing/pressButton';
+import { createId, createManagedRestaurant, createUser, renderScreen } from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { ReceivedInvitations } from './ReceivedInvitations';
 
 const invitation = {

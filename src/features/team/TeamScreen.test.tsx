@@ -7,8 +7,8 @@ import {
   createUser,
   renderScreen,
   replyWithError,
-} from '../../testing';
-import { pressButton } from '../../testing/pressButton';
+} from '../../../dev/testing';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { TeamScreen } from './TeamScreen';
 
 const MEMBER_PATH = '/restaurants/:id/members/:userId';

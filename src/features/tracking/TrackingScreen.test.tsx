@@ -12,7 +12,7 @@ import {
   renderScreen,
   replyWithError,
   replyWithFailure,
-} from '../../testing';
+} from '../../../dev/testing';
 import { useOrderEvents } from '../orders/useOrderEvents';
 import { TrackingScreen } from './TrackingScreen';
 

@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createId, createUser, renderScreen, replyWithError } from '../../../testing';
+import { createId, createUser, renderScreen, replyWithError } from '../../../../dev/testing';
 import {
   createAdminRestaurant,
   createAdminUser,
   createAdminZone,
-} from '../../../testing/adminFactories';
-import { pressButton } from '../../../testing/pressButton';
+} from '../../../../dev/testing/adminFactories';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { AdminRestaurantScreen } from './AdminRestaurantScreen';
 import { AdminSearchScreen } from './AdminSearchScreen';
 import { AdminUserScreen } from './AdminUserScreen';

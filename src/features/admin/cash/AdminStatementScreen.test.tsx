@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createId, createUser, renderScreen, replyWithFailure } from '../../../testing';
-import { pressButton } from '../../../testing/pressButton';
+import { createId, createUser, renderScreen, replyWithFailure } from '../../../../dev/testing';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { AdminStatementScreen } from './AdminStatementScreen';
 
 const ADJUSTMENT_ROUTE = 'POST /admin/cash-adjustments';

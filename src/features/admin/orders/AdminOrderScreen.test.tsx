@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { OrderAction } from '../../../api/generated';
-import { createId, createOrderRead, createUser, renderScreen } from '../../../testing';
-import { pressButton } from '../../../testing/pressButton';
+import { createId, createOrderRead, createUser, renderScreen } from '../../../../dev/testing';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { AdminOrderScreen } from './AdminOrderScreen';
 
 const REASSIGN_ROUTE = 'POST /admin/orders/:id/reassign';

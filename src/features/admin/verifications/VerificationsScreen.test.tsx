@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { AdminRestaurantRead } from '../../../api/generated';
-import { createUser, renderScreen, replyWithError } from '../../../testing';
+import { createUser, renderScreen, replyWithError } from '../../../../dev/testing';
 import {
   createAdminOverview,
   createAdminRestaurant,
   createAdminZone,
-} from '../../../testing/adminFactories';
-import { pressButton } from '../../../testing/pressButton';
+} from '../../../../dev/testing/adminFactories';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { VerificationsScreen } from './VerificationsScreen';
 
 const QUEUE_ROUTE = 'GET /admin/applications/restaurants';

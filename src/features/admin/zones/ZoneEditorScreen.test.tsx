@@ -1,9 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fakeGeocodeService } from '../../../../dev/fakes/fakeLocation';
-import { createUser, renderScreen, replyWithError, replyWithFailure } from '../../../testing';
-import { createAdminZone } from '../../../testing/adminFactories';
-import { pressButton } from '../../../testing/pressButton';
+import {
+  createUser,
+  renderScreen,
+  replyWithError,
+  replyWithFailure,
+} from '../../../../dev/testing';
+import { createAdminZone } from '../../../../dev/testing/adminFactories';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { ZoneEditorScreen } from './ZoneEditorScreen';
 
 const ZONE = createAdminZone();

@@ -6,7 +6,7 @@ import {
   createUser,
   renderScreen,
   replyWithFailure,
-} from '../../../testing';
+} from '../../../../dev/testing';
 import { RestaurantHistoryScreen } from './RestaurantHistoryScreen';
 
 const HISTORY_ROUTE = 'GET /restaurants/:id/orders/history';

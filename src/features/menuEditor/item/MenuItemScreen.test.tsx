@@ -9,8 +9,8 @@ import {
   renderScreen,
   replyWithError,
   replyWithFailure,
-} from '../../../testing';
-import { pressButton } from '../../../testing/pressButton';
+} from '../../../../dev/testing';
+import { pressButton } from '../../../../dev/testing/pressButton';
 import { MenuItemScreen } from './MenuItemScreen';
 
 const ITEM_ROUTE = 'PATCH /restaurants/:id/menu/items/:itemId';

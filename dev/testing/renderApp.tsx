@@ -1,6 +1,6 @@
 import { render, waitFor } from '@testing-library/react-native';
 
-import { App } from '../App';
+import { App } from '../../src/App';
 import {
   createTestEnvironment,
   type EnvironmentOptions,

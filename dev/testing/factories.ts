@@ -1,4 +1,4 @@
-import type { UserRead } from '../api/generated';
+import type { UserRead } from '../../src/api/generated';
 
 let idCount = 0;
 

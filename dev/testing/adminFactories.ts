@@ -3,7 +3,7 @@ import type {
   AdminRestaurantRead,
   AdminUserRead,
   AdminZoneRead,
-} from '../api/generated';
+} from '../../src/api/generated';
 import { createId } from './factories';
 
 const CREATED_AT = '2027-01-09T12:00:00Z';

@@ -1,4 +1,4 @@
-import type { AddressRead } from '../api/generated';
+import type { AddressRead } from '../../src/api/generated';
 import { createId } from './factories';
 
 export function createAddressRead(overrides: Partial<AddressRead> = {}): AddressRead {

@@ -1,5 +1,10 @@
-import type { Menu, MenuItemRead, RestaurantDetails, RestaurantSummary } from '../api/generated';
-import { type Basket, type BasketLine, createLine } from '../features/basket/basket';
+import type {
+  Menu,
+  MenuItemRead,
+  RestaurantDetails,
+  RestaurantSummary,
+} from '../../src/api/generated';
+import { type Basket, type BasketLine, createLine } from '../../src/features/basket/basket';
 import { createId } from './factories';
 
 function createRestaurantFields() {

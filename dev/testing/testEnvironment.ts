@@ -4,10 +4,14 @@ import { focusManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
-import type { Role, ServerEvent, UserRead } from '../api/generated';
-import { getWorkingRole, useAccountStore, useSessionStore } from '../features/session/sessionStore';
-import { resetPersistedStores } from '../services/persistedStore';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import type { Role, ServerEvent, UserRead } from '../../src/api/generated';
+import {
+  getWorkingRole,
+  useAccountStore,
+  useSessionStore,
+} from '../../src/features/session/sessionStore';
+import { resetPersistedStores } from '../../src/services/persistedStore';
 import { type ApiStub, type ApiStubs, installApiStub } from './apiStub';
 
 export const TEST_TOKEN = 'test-token';

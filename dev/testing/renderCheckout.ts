@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { RestaurantDetails } from '../api/generated';
-import type { Basket } from '../features/basket/basket';
-import { replaceBasket } from '../features/basket/basketStore';
-import { CheckoutScreen } from '../features/checkout/CheckoutScreen';
+import type { RestaurantDetails } from '../../src/api/generated';
+import type { Basket } from '../../src/features/basket/basket';
+import { replaceBasket } from '../../src/features/basket/basketStore';
+import { CheckoutScreen } from '../../src/features/checkout/CheckoutScreen';
 import { createAddressRead } from './addressFactory';
 import { createBasket, createRestaurantDetails } from './catalogFactories';
 import { createUser } from './factories';

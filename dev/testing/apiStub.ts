@@ -1,7 +1,7 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-import type { ErrorCode } from '../api/generated';
-import { client } from '../api/generated/client.gen';
+import type { ErrorCode } from '../../src/api/generated';
+import { client } from '../../src/api/generated/client.gen';
 
 export type StubbedRequest = {
   method: string;

@@ -4,7 +4,7 @@ import type {
   JobOfferRead,
   OrderRead,
   UserRead,
-} from '../api/generated';
+} from '../../src/api/generated';
 import { createId, createUser } from './factories';
 import { createOrderRead } from './orderFactory';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ManagedRestaurant, OrderRead } from '../api/generated';
-import { BoardScreen, type BoardScreenProps } from '../features/board/BoardScreen';
-import { useBoardAlerts } from '../features/board/useBoardAlerts';
-import { useCashEvents } from '../features/cash/cashQueries';
-import { useOrderEvents } from '../features/orders/useOrderEvents';
+import type { ManagedRestaurant, OrderRead } from '../../src/api/generated';
+import { BoardScreen, type BoardScreenProps } from '../../src/features/board/BoardScreen';
+import { useBoardAlerts } from '../../src/features/board/useBoardAlerts';
+import { useCashEvents } from '../../src/features/cash/cashQueries';
+import { useOrderEvents } from '../../src/features/orders/useOrderEvents';
 import {
   type ApiStubs,
   createManagedRestaurant,

@@ -1,4 +1,4 @@
-import type { ManagedRestaurant } from '../api/generated';
+import type { ManagedRestaurant } from '../../src/api/generated';
 import { createId } from './factories';
 
 /** A verified, open restaurant, as its owner reads it. */

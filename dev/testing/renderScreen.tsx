@@ -8,9 +8,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import { render, waitFor } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 
-import { createQueryClient } from '../api/queryClient';
-import { SheetProvider } from '../components';
-import { AppProviders } from '../features/session/AppProviders';
+import { createQueryClient } from '../../src/api/queryClient';
+import { SheetProvider } from '../../src/components';
+import { AppProviders } from '../../src/features/session/AppProviders';
 import {
   createTestEnvironment,
   type EnvironmentOptions,
@@ -31,7 +31,7 @@ type RenderedScreen = TestEnvironment & {
   queryClient: QueryClient;
   /** The last navigation to a route that is not mounted. */
   getLastNavigation(): Navigation | undefined;
-  /** 'Subject' for the rendered screen, and 'Previous' once it has gone back. */
+  /** 'Subject' for the rendered screen, and 'Previous' after it calls `goBack`. */
   getCurrentRouteName(): string | undefined;
 };
 

@@ -1,4 +1,4 @@
-import type { OrderLineRead, OrderRead } from '../api/generated';
+import type { OrderLineRead, OrderRead } from '../../src/api/generated';
 import { createId } from './factories';
 
 export function createOrderLine(overrides: Partial<OrderLineRead> = {}): OrderLineRead {

@@ -1,4 +1,4 @@
-import type { Menu } from '../api/generated';
+import type { Menu } from '../../src/api/generated';
 import type { ApiStubs } from './apiStub';
 import { createUser } from './factories';
 import { createManagedRestaurant } from './managedRestaurantFactory';
