@@ -5,7 +5,7 @@ import type { Coordinate } from '../../src/lib/coordinate';
 import { ROOT_DIRECTORY } from './environment';
 import { createRestaurant, type Restaurant } from './factories';
 
-export const DISH_PHOTO_PATH = path.join(ROOT_DIRECTORY, 'server/dev/images/bocadillo.webp');
+const DISH_PHOTO_PATH = path.join(ROOT_DIRECTORY, 'server/dev/images/bocadillo.webp');
 
 /** Returns a closed restaurant with no menu and no hours, as its approval leaves it. */
 export async function createEmptyRestaurant(

@@ -8,7 +8,6 @@ export { Touchable } from './base/Touchable';
 export { TouchBlocker } from './base/TouchBlocker';
 export { Avatar } from './brand/Avatar';
 export { BrandGradient } from './brand/BrandGradient';
-export { Illustration } from './brand/Illustration';
 export { Logo } from './brand/Logo';
 export { RemoteImage, Thumbnail } from './brand/RemoteImage';
 export { Button } from './controls/Button';
@@ -52,7 +51,6 @@ export { LightStatusBar, Screen, ScreenContent, useScreenPadding } from './scree
 export { ScreenFooter } from './screen/ScreenFooter';
 export { BackButton, ScreenHeader } from './screen/ScreenHeader';
 export { createTabIcon, TabBar } from './screen/TabBar';
-export { useBottomInset } from './screen/useBottomInset';
 export { useHasLargeText } from './screen/useHasLargeText';
 export { useIsNarrowScreen } from './screen/useIsNarrowScreen';
 export { ActionSheet } from './sheets/ActionSheet';
