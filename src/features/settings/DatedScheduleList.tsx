@@ -41,12 +41,20 @@ export function DatedScheduleList({ schedules }: { schedules: DatedSchedule[] })
       {schedules.map(schedule => (
         <ScheduleRow key={schedule.startDate} {...schedule} />
       ))}
-      {schedules.length < MAX_SCHEDULES && (
+      {schedules.length < MAX_SCHEDULES ? (
         <ListRow
           icon="plus"
           title={t('schedules.add')}
           subtitle={t('schedules.hint')}
           onPress={() => navigation.navigate('DatedSchedule')}
+        />
+      ) : (
+        <ListRow
+          icon="plus"
+          tone="neutral"
+          title={t('schedules.add')}
+          titleColor="textSecondary"
+          subtitle={t('schedules.limitReached', { max: MAX_SCHEDULES })}
         />
       )}
     </ListCard>

@@ -12,7 +12,7 @@ export const settings: Catalog<'settings'> = {
     subtitle: 'دون رسوم على الزبون',
   },
   selfDelivery: {
-    title: 'موصّلنا الخاص',
+    title: 'موصّل المطعم',
     subtitle: 'تختاره مع كل طلب',
   },
   pause: {
@@ -42,6 +42,7 @@ export const settings: Catalog<'settings'> = {
     title: 'رمضان والعطل',
     add: 'إضافة فترة خاصة',
     hint: 'أوقات خاصة أو إغلاق',
+    limitReached: '{{max}} فترة على الأكثر. احذف واحدة لإضافة أخرى.',
     current: 'جارية',
     ended: 'انتهت',
     dates: 'من {{start}} إلى {{end}}',

@@ -42,6 +42,7 @@ export const settings: Catalog<'settings'> = {
     title: 'Ramadan and holidays',
     add: 'Add a period',
     hint: 'Special hours or a closure',
+    limitReached: '{{max}} periods at most. Delete one to add another.',
     current: 'Current',
     ended: 'Ended',
     dates: 'From {{start}} to {{end}}',
