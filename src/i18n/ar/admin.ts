@@ -23,8 +23,8 @@ export const admin: Catalog<'admin'> = {
     suspended: 'موقوف',
     banned: 'محظور',
     closed: 'مغلق',
-    online: 'متصل',
-    offline: 'غير متصل',
+    online: 'متاح',
+    offline: 'غير متاح',
   },
   verifications: {
     received: 'وصل الطلب {{timeAgo}}',
@@ -32,7 +32,7 @@ export const admin: Catalog<'admin'> = {
     reject: 'رفض',
     noZone: 'لا توجد منطقة قريبة',
     empty: {
-      title: 'لا طلبات في الانتظار',
+      title: 'لا توجد طلبات انضمام',
       restaurants: 'تظهر هنا المطاعم التي تطلب التسجيل.',
       couriers: 'يظهر هنا الموصّلون الذين يطلبون التسجيل.',
     },
@@ -53,11 +53,11 @@ export const admin: Catalog<'admin'> = {
       done: 'تم قبول المطعم.',
     },
     rejectRestaurant: {
-      label: 'رفض الطلب',
+      label: 'رفض طلب الانضمام',
       title: 'رفض {{name}}؟',
       message: 'يمكن تصحيح الطلب وإرساله من جديد.',
       hint: 'سيرى المطعم هذه الرسالة.',
-      done: 'تم رفض الطلب.',
+      done: 'تم رفض طلب الانضمام.',
     },
     suspendRestaurant: {
       label: 'إيقاف المطعم',
@@ -85,11 +85,11 @@ export const admin: Catalog<'admin'> = {
       done: 'تم قبول الموصّل.',
     },
     rejectCourier: {
-      label: 'رفض الطلب',
+      label: 'رفض طلب الانضمام',
       title: 'رفض {{name}}؟',
       message: 'يمكن تصحيح الطلب وإرساله من جديد.',
       hint: 'سيرى الموصّل هذه الرسالة.',
-      done: 'تم رفض الطلب.',
+      done: 'تم رفض طلب الانضمام.',
     },
     suspendCourier: {
       label: 'إيقاف الموصّل',
@@ -101,7 +101,7 @@ export const admin: Catalog<'admin'> = {
     restoreCourier: {
       label: 'إعادة تفعيل الموصّل',
       title: 'إعادة تفعيل {{name}}؟',
-      message: 'سيتمكن من الاتصال واستقبال التوصيلات من جديد.',
+      message: 'سيتمكن من استقبال التوصيلات من جديد.',
       done: 'أعيد تفعيل الموصّل.',
     },
     banUser: {
@@ -127,7 +127,7 @@ export const admin: Catalog<'admin'> = {
       label: 'تأكيد التسليم',
       title: 'هل سُلّم الطلب رقم {{name}}؟',
       message:
-        'تأكد من الزبون أنه استلمه ودفع ثمنه. سيُحتسب المبلغ محصَّلًا لدى الموصّل، ولا يمكن التراجع.',
+        'تأكد من الزبون أنه استلمه ودفع ثمنه. سيُحتسب المبلغ مقبوضًا لدى الموصّل، ولا يمكن التراجع.',
       done: 'تم تأكيد التسليم.',
     },
     cancelOrder: {
@@ -183,11 +183,11 @@ export const admin: Catalog<'admin'> = {
     history: 'المراحل',
     lastSeen: 'آخر ظهور للموصّل {{timeAgo}}',
     lookingForCourier: 'جارٍ البحث عن موصّل.',
-    completedTotal: 'المبلغ المحصَّل',
+    completedTotal: 'المبلغ المقبوض',
     counts: {
       activeOrderCount: 'جارية',
       completedOrderCount: 'مكتملة',
-      onlineCourierCount: 'موصّلون متصلون',
+      onlineCourierCount: 'موصّلون متاحون',
       cancelledOrderCount: 'ملغاة',
       rejectedOrderCount: 'مرفوضة',
     },
@@ -197,8 +197,8 @@ export const admin: Catalog<'admin'> = {
         remedy: 'لم يقبل أي موصّل التوصيلة. اتصل بالمطعم، أو أعد البحث، أو ألغِ الطلب.',
       },
       courier_offline: {
-        label: 'الموصّل غير متصل',
-        remedy: 'قطع الموصّل اتصاله والطلب معه. اتصل به ثم بالزبون.',
+        label: 'الموصّل غير متاح',
+        remedy: 'أوقف الموصّل الاستقبال والطلب معه. اتصل به ثم بالزبون.',
       },
       courier_silent: {
         label: 'الموصّل بلا إشارة',
@@ -247,7 +247,7 @@ export const admin: Catalog<'admin'> = {
     activeOrders: 'الطلبات الجارية',
   },
   cash: {
-    title: 'كشوف النقد',
+    title: 'كشوف الحساب',
     perCourier: 'الرصيد مع كل موصّل',
     perRestaurant: 'الرصيد مع كل مطعم',
     balance: {

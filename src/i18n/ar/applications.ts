@@ -3,7 +3,7 @@ import type { Catalog } from '../Catalog';
 export const applications: Catalog<'applications'> = {
   title: 'تسجيل مطعمي',
   subtitle: 'دون عمولة على مبيعاتك',
-  editTitle: 'تعديل الطلب',
+  editTitle: 'تعديل طلب الانضمام',
   name: 'اسم المطعم',
   address: 'العنوان',
   addressPlaceholder: 'الرقم والشارع',
@@ -12,7 +12,7 @@ export const applications: Catalog<'applications'> = {
   minOrder: 'الحد الأدنى',
   preparation: 'التحضير',
   verificationNote: 'يتم التحقق من كل مطعم قبل ظهوره في التطبيق.',
-  submit: 'إرسال الطلب',
+  submit: 'إرسال طلب الانضمام',
   pin: {
     label: 'الموقع',
     choose: 'تحديد على الخريطة',
@@ -33,13 +33,13 @@ export const applications: Catalog<'applications'> = {
     resubmit: 'تصحيح وإعادة الإرسال',
   },
   pending: {
-    badge: 'في الانتظار',
+    badge: 'قيد المراجعة',
     title: 'التحقق جارٍ',
     message: 'سيظهر مطعمك في الحي بمجرد التحقق منه.',
   },
   rejected: {
     badge: 'مرفوض',
-    title: 'رُفض الطلب',
+    title: 'رُفض طلب الانضمام',
     message: 'صحّح طلبك ثم أعد إرساله. قائمتك محفوظة.',
   },
   verified: {
@@ -53,8 +53,8 @@ export const applications: Catalog<'applications'> = {
     message: 'لم يعد الزبناء يرونه. تواصل مع فريق حومة لإعادة تفعيله.',
   },
   withdraw: {
-    action: 'سحب الطلب',
-    title: 'سحب الطلب؟',
+    action: 'سحب طلب الانضمام',
+    title: 'سحب طلب الانضمام؟',
     message:
       'ستفقد قائمة هذا المطعم وأوقات عمله وفريقه. يمكنك بعدها تسجيل مطعم آخر أو الانضمام إليه.',
     confirm: 'سحب',

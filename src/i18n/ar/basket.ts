@@ -6,7 +6,7 @@ export const basket: Catalog<'basket'> = {
   checkout: 'متابعة',
   addMore: 'إضافة أطباق أخرى',
   unitPrice: '{{price}} للوحدة',
-  flatFeeNotice: 'سعر التوصيل {{fee}} مهما كان مبلغ سلتك.',
+  flatFeeNotice: 'رسوم التوصيل {{fee}} مهما كان مبلغ سلتك.',
   belowMinimum: 'أضف {{amount}} للاستفادة من التوصيل.',
   belowMinimumOrPickup: 'أضف {{amount}} للاستفادة من التوصيل، أو اختر الاستلام.',
   pickupUnavailable: 'لا يوفّر هذا المطعم خدمة الاستلام. اختر التوصيل.',

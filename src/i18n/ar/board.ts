@@ -49,11 +49,11 @@ export const board: Catalog<'board'> = {
     remaining: 'بقي {{time}}',
     expired: 'انتهت المهلة',
     deliveryDistance: 'توصيل على بعد {{distance}}',
-    readyAt: 'جاهز عند {{time}}',
+    readyAt: 'جاهز الساعة {{time}}',
     late: 'متأخر، كان موعده {{time}}',
     total: {
-      delivery: 'المجموع مع التوصيل',
-      pickup: 'المجموع عند الاستلام',
+      delivery: 'الإجمالي مع التوصيل',
+      pickup: 'الإجمالي عند الاستلام',
     },
     more: 'خيارات الطلب رقم {{number}}',
   },
@@ -120,8 +120,8 @@ export const board: Catalog<'board'> = {
     confirm: 'تم قبض المبلغ',
   },
   options: {
-    placedAt: 'وصل عند {{time}}',
-    extended: 'الطلب رقم {{number}}: جاهز عند {{time}}.',
+    placedAt: 'وصل الساعة {{time}}',
+    extended: 'الطلب رقم {{number}}: جاهز الساعة {{time}}.',
   },
   history: {
     title: 'السجل',

@@ -63,15 +63,15 @@ export const checkout: Catalog<'checkout'> = {
   },
   diff: {
     title: 'تغيّرت قائمة الطعام',
-    feeTitle: 'تغيّر سعر التوصيل',
+    feeTitle: 'تغيّرت رسوم التوصيل',
     message: 'لم يُرسل طلبك بعد. راجع هذه التغييرات.',
     kinds: {
       unavailable: 'نفد، يُحذف',
-      option_removed: 'خيار محذوف',
+      option_removed: 'إضافة محذوفة',
       price_changed: 'سعر جديد',
     },
     withoutOptions: 'بدون: {{options}}',
-    deliveryFee: 'سعر التوصيل',
+    deliveryFee: 'رسوم التوصيل',
     oldAmount: 'السعر السابق',
     newTotal: 'الإجمالي الجديد',
     allUnavailable: 'لم يعد أي طبق من سلتك متوفرًا.',

@@ -8,7 +8,7 @@ export const delivery: Catalog<'delivery'> = {
   switcher: 'توصيلاتك',
   assigned: 'أُسند إليك الطلب رقم {{number}}.',
   directions: 'الاتجاهات إلى {{name}}',
-  directionsFailed: 'تعذّر فتح تطبيق الملاحة.',
+  directionsFailed: 'تعذّر فتح تطبيق الخرائط.',
   notSent: 'لم يتم الإرسال: لا يوجد اتصال. أعد المحاولة عند عودة الشبكة.',
   notConfirmed: 'لم يصل تأكيد من الخادم. أعد المحاولة، ولن يُحتسب شيء مرتين.',
   steps: {
@@ -31,10 +31,10 @@ export const delivery: Catalog<'delivery'> = {
   },
   drop: {
     collect: 'المبلغ المطلوب',
-    change: 'أرجع {{change}} من {{given}}',
+    change: 'أرجِع {{change}} من {{given}}',
   },
   cash: {
-    title: 'هل استلمت المبلغ؟',
+    title: 'هل قبضت المبلغ؟',
     given: 'يدفع الزبون',
     change: 'تُرجع له',
     sharingEnds: 'لن يرى الزبون موقعك بعد التسليم.',
@@ -57,7 +57,7 @@ export const delivery: Catalog<'delivery'> = {
   release: {
     open: 'التخلي عن التوصيلة',
     title: 'التخلي عن هذه التوصيلة؟',
-    message: 'ستُعرض على موصّل آخر، وتبقى متاحاً.',
+    message: 'ستُعرض على موصّل آخر، وتبقى متاحًا.',
     confirm: 'نعم، أتخلى عنها',
     cancel: 'الاحتفاظ بالتوصيلة',
     done: 'تم التخلي عن التوصيلة.',
@@ -65,13 +65,13 @@ export const delivery: Catalog<'delivery'> = {
   failure: {
     open: 'تعذّر التسليم',
     title: 'لماذا تعذّر التسليم؟',
-    message: 'اتصل بالزبون أولاً. سيُلغى الطلب.',
+    message: 'اتصل بالزبون أولًا. سيُلغى الطلب.',
     confirm: 'إلغاء الطلب',
   },
   delivered: {
     title: 'تم تسليم الطلب',
-    message: 'شكراً! لم يعد الزبون يرى موقعك.',
-    collected: 'المبلغ المستلم',
+    message: 'شكرًا! لم يعد الزبون يرى موقعك.',
+    collected: 'المبلغ المقبوض',
     restaurantShare: 'حصة المطعم',
     fee: 'ربحك',
   },

@@ -47,7 +47,7 @@ export const discovery: Catalog<'discovery'> = {
     instruction: 'اختر مدينتك أو حيّك.',
     search: 'المدينة أو الحي',
     noResults: 'لا يوجد مكان مطابق. جرّب أقرب مدينة.',
-    useMyPosition: 'استخدام موقعي',
+    useMyPosition: 'استعمال موقعي',
     enableLocation: 'تفعيل تحديد الموقع',
     failure: {
       denied: 'تحديد الموقع غير مفعّل.',

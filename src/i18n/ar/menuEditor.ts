@@ -16,7 +16,7 @@ export const menuEditor: Catalog<'menuEditor'> = {
   availability: 'متوفر: {{name}}',
   category: {
     label: 'الفئة',
-    add: 'إضافة الفئة',
+    add: 'إضافة فئة',
     choose: 'اختر',
     required: 'اختر فئة.',
     newTitle: 'فئة جديدة',
@@ -53,7 +53,7 @@ export const menuEditor: Catalog<'menuEditor'> = {
   },
   option: {
     title: 'الإضافات',
-    add: 'إضافة خيار',
+    add: 'إضافة جديدة',
     newTitle: 'إضافة جديدة',
     editTitle: 'تعديل الإضافة',
     name: 'اسم الإضافة',
@@ -72,8 +72,8 @@ export const menuEditor: Catalog<'menuEditor'> = {
     remove: 'إزالة الصورة',
     uploading: 'جارٍ إرسال الصورة…',
     failed: 'لم تُرسل الصورة. تحقق من اتصالك.',
-    permissionDenied: 'لا يملك حومة إذن الوصول إلى الكاميرا أو المعرض.',
-    pickerFailed: 'تعذّر فتح الصورة. حاول من جديد.',
+    permissionDenied: 'لا يملك تطبيق حومة إذن الوصول إلى الكاميرا أو المعرض.',
+    pickerFailed: 'تعذّر فتح الصورة. أعد المحاولة.',
     openSettings: 'السماح',
   },
 };

@@ -2,8 +2,8 @@ import type { Catalog } from '../Catalog';
 
 export const myRestaurant: Catalog<'myRestaurant'> = {
   notice: {
-    pending: 'طلبك قيد التحقق.',
-    rejected: 'رُفض طلبك: {{reason}}',
+    pending: 'طلب انضمامك قيد المراجعة.',
+    rejected: 'رُفض طلب انضمامك: {{reason}}',
     suspended: 'المطعم موقوف. أكمل الطلبات الجارية، ولن تصلك طلبات جديدة.',
     reason: 'السبب: {{reason}}',
     autoClosed: 'أُغلق المطعم تلقائيًا: بقي طلبان دون رد.',

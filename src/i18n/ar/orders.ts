@@ -12,7 +12,7 @@ export const orders: Catalog<'orders'> = {
     preparing: 'قيد التحضير',
     ready: 'جاهز',
     picked_up: 'في الطريق',
-    delivered: 'تم التوصيل',
+    delivered: 'تم التسليم',
     collected: 'تم الاستلام',
     rejected: 'مرفوض',
     cancelled: 'ملغى',

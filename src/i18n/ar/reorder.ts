@@ -1,7 +1,7 @@
 import type { Catalog } from '../Catalog';
 
 export const reorder: Catalog<'reorder'> = {
-  action: 'أعد الطلب',
+  action: 'إعادة الطلب',
   title: 'إعادة الطلب',
   changesTitle: 'ما تغيّر منذ طلبك',
   changes: {
@@ -10,10 +10,10 @@ export const reorder: Catalog<'reorder'> = {
     price: '{{current}} بدل {{previous}}',
     pickupUnavailable: 'لم يعد متاحًا: سيتم توصيل الطلب',
   },
-  total: 'المجموع اليوم',
+  total: 'الإجمالي اليوم',
   replaceWarning: 'سيتم استبدال سلتك من {{restaurant}} ({{items}}).',
-  fill: 'املأ السلة',
-  replace: 'استبدل السلة',
+  fill: 'ملء السلة',
+  replace: 'استبدال السلة',
   nothingAvailable: 'لا يتوفر اليوم أي طبق من هذا الطلب.',
   viewMenu: 'عرض القائمة',
   restaurantGone: 'هذا المطعم لم يعد متاحًا على حومة.',

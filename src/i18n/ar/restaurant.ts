@@ -31,7 +31,7 @@ export const restaurant: Catalog<'restaurant'> = {
   hours: {
     title: 'أوقات العمل',
     usual: 'الأوقات المعتادة',
-    allDay: 'على مدار اليوم',
+    allDay: '24 ساعة',
     dates: 'من {{start}} إلى {{end}}',
   },
   categories: 'الفئات',

@@ -10,7 +10,7 @@ export const tracking: Catalog<'tracking'> = {
     readyAtCounter: 'طلبك جاهز!',
     lookingForCourier: 'جارٍ البحث عن موصّل',
     picked_up: 'طلبك في الطريق',
-    delivered: 'تم توصيل الطلب',
+    delivered: 'تم تسليم الطلب',
     collected: 'تم استلام الطلب',
     rejected: 'رُفض الطلب',
     cancelled: 'أُلغي الطلب',

@@ -12,7 +12,7 @@ export const admin = {
     courier: 'Livreur',
     admin: 'Administrateur',
     owner: 'Propriétaire',
-    staff: 'Équipe',
+    staff: 'Employé',
   },
   status: {
     pending: 'En attente',

@@ -7,7 +7,7 @@ export const basket = {
   flatFeeNotice: 'La livraison coûte {{fee}}, quel que soit le montant de votre panier.',
   belowMinimum: 'Ajoutez {{amount}} pour être livré.',
   belowMinimumOrPickup: 'Ajoutez {{amount}} pour être livré, ou passez en mode à emporter.',
-  pickupUnavailable: 'Ce restaurant ne propose pas le retrait sur place. Passez en livraison.',
+  pickupUnavailable: 'Ce restaurant ne propose pas la vente à emporter. Passez en livraison.',
   outsideArea: 'Ce restaurant ne livre pas le quartier choisi sur l’accueil.',
   offline: 'Pas de connexion. Votre panier est conservé.',
   empty: {

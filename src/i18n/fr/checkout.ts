@@ -2,7 +2,7 @@ export const checkout = {
   title: 'Votre commande',
   placeOrder: 'Commander',
   totalToPay: 'Total à payer',
-  placed: 'Commande nº\u00A0{{number}} envoyée.',
+  placed: 'Commande n°\u00A0{{number}} envoyée.',
   switchToPickup: 'Passer en mode à emporter',
   viewOrders: 'Voir',
   signInPrompt: 'Connectez-vous pour commander. Votre panier est conservé.',
@@ -67,7 +67,7 @@ export const checkout = {
     message: 'Votre commande n’est pas encore passée. Vérifiez ces changements.',
     kinds: {
       unavailable: 'Épuisé, retiré',
-      option_removed: 'Option retirée',
+      option_removed: 'Supplément retiré',
       price_changed: 'Nouveau prix',
     },
     withoutOptions: 'Sans\u00A0: {{options}}',

@@ -17,13 +17,13 @@ export const courier = {
     city: 'Ville',
     cityRequired: 'Indiquez votre ville.',
     documents: 'Aucun document à envoyer\u00A0: l’équipe Houma vérifie vos papiers en personne.',
-    submit: 'Envoyer ma candidature',
+    submit: 'Envoyer la demande',
     reason: 'Motif\u00A0: {{reason}}',
     pending: {
       title: 'Vérification en cours',
       message:
         'L’équipe Houma vous appellera pour vérifier vos papiers. La réponse s’affichera ici.',
-      action: 'Modifier ma candidature',
+      action: 'Modifier la demande',
     },
     verified: {
       title: 'Profil vérifié',
@@ -31,7 +31,7 @@ export const courier = {
       action: 'Voir mes courses',
     },
     rejected: {
-      title: 'Candidature refusée',
+      title: 'Demande refusée',
       message: 'Vous pouvez la corriger et la renvoyer.',
       action: 'Corriger et renvoyer',
     },

@@ -6,7 +6,7 @@ export const delivery = {
   switcher: 'Vos livraisons',
   assigned: 'La commande n°\u00A0{{number}} vous est confiée.',
   directions: 'Itinéraire vers {{name}}',
-  directionsFailed: 'Aucune application de navigation ne s’est ouverte.',
+  directionsFailed: 'Aucune application de cartes n’a pu s’ouvrir.',
   notSent: 'Non envoyé\u00A0: pas de connexion. Réessayez dès que le réseau revient.',
   notConfirmed: 'Le serveur n’a pas confirmé. Réessayez\u00A0: rien ne sera compté deux fois.',
   steps: {

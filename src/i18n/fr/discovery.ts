@@ -21,7 +21,7 @@ export const discovery = {
     },
     pickup: {
       title: 'Rien à emporter par ici',
-      message: 'Aucun restaurant ouvert ne propose le retrait sur place.',
+      message: 'Aucun restaurant ouvert ne propose la vente à emporter.',
       action: 'Passer en livraison',
     },
     search: {

@@ -4,7 +4,7 @@ export const reorder = {
   changesTitle: 'Ce qui a changé depuis votre commande',
   changes: {
     unavailable: 'N’est plus disponible',
-    optionRemoved: 'L’option {{option}} n’est plus proposée',
+    optionRemoved: 'Le supplément {{option}} n’est plus proposé',
     price: '{{current}} au lieu de {{previous}}',
     pickupUnavailable: 'N’est plus proposé\u00A0: la commande sera livrée',
   },
