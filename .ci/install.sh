@@ -7,7 +7,7 @@ install_system_packages() {
   local packages=()
   command -v pg_ctlcluster >/dev/null || packages+=(postgresql)
   command -v redis-server >/dev/null || packages+=(redis-server)
-  command -v chromium >/dev/null || packages+=(chromium)
+  command -v chromium-headless-shell >/dev/null || packages+=(chromium-headless-shell)
   if ((${#packages[@]} > 0)); then
     apt-get update -qq
     DEBIAN_FRONTEND=noninteractive apt-get install -qq --no-install-recommends "${packages[@]}" >/dev/null

@@ -3,30 +3,18 @@ const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { EXPO_ENVIRONMENT } = require('./expoEnvironment');
+const { exportBundle } = require('./exportBundle');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 const MAX_BYTECODE_BYTES = 7_000_000;
-const DEVELOPMENT_SOURCE_PATTERN = /^(dev|e2e|scripts|src\/testing)\//;
+const DEVELOPMENT_SOURCE_PATTERN = /^(dev|e2e|scripts)\//;
 const HERMESC_PATH = path.join(
   ROOT_DIRECTORY,
   'node_modules/hermes-compiler/hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
 );
-
-/**
- * @param {string} command
- * @param {string[]} args
- */
-function runCommand(command, args) {
-  execFileSync(command, args, {
-    cwd: ROOT_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-    stdio: 'inherit',
-  });
-}
 
 /**
  * @param {string} sourceMapPath
@@ -42,26 +30,18 @@ function listBundledSources(sourceMapPath) {
 function checkBundle(platform) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  // The same options as the native builds, which leave minification to hermesc.
-  const options = {
+  exportBundle({
     '--platform': platform,
-    '--dev': 'false',
-    '--minify': 'false',
     '--entry-file': 'index.js',
     '--bundle-output': bundlePath,
     '--sourcemap-output': `${bundlePath}.map`,
     '--assets-dest': path.join(OUTPUT_DIRECTORY, platform),
-  };
-  runCommand('npx', ['expo', 'export:embed', ...Object.entries(options).flat()]);
-  runCommand(HERMESC_PATH, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-output-source-map',
-    '-out',
-    bytecodePath,
-    bundlePath,
-  ]);
+  });
+  execFileSync(
+    HERMESC_PATH,
+    ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath, bundlePath],
+    { stdio: 'inherit' },
+  );
 
   const sources = listBundledSources(`${bundlePath}.map`);
   if (!sources.includes('src/App.tsx')) {

@@ -12,19 +12,15 @@ import { ROOT_DIRECTORY } from './environment';
 
 const BUNDLE_PATH = 'dev/preview/main.bundle';
 
+/** With PREVIEW_BUILD_DIRECTORY, copies that output of scripts/buildPreview.js. */
 async function buildBundle(outputDirectory: string): Promise<void> {
-  const options = {
-    '--platform': 'web',
-    '--dev': 'false',
-    '--minify': 'false',
-    '--entry-file': 'dev/preview/main.tsx',
-    '--bundle-output': path.join(outputDirectory, BUNDLE_PATH),
-    '--assets-dest': outputDirectory,
-  };
-  await promisify(execFile)('npx', ['expo', 'export:embed', ...Object.entries(options).flat()], {
-    cwd: ROOT_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-  });
+  const buildDirectory = process.env.PREVIEW_BUILD_DIRECTORY;
+  if (buildDirectory) {
+    await cp(buildDirectory, outputDirectory, { recursive: true });
+    return;
+  }
+  const scriptPath = path.join(ROOT_DIRECTORY, 'scripts/buildPreview.js');
+  await promisify(execFile)(process.execPath, [scriptPath, outputDirectory]);
 }
 
 /** Takes a copy, so that an edit during the run does not reload the pages under test. */

@@ -18,6 +18,7 @@ export const test = base.extend<{ seedData: void }>({
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // A phone scrolls by touch and by screen-reader gesture, so a scroll view needs no tab stop.
     .disableRules('scrollable-region-focusable')
     .analyze();
@@ -28,12 +29,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Writes screenshots/<language>/<name>.png, and fails on a serious accessibility violation. */
-export async function capture(page: Page, name: string): Promise<void> {
-  await page.waitForTimeout(ANIMATION_SETTLE_MS);
-  await page.waitForFunction(() =>
-    [...document.images].every(image => image.complete || image.loading === 'lazy'),
-  );
+async function writeScreenshot(page: Page, name: string): Promise<void> {
   const { SCREENSHOT_WIDTH, SCREENSHOT_FONT_SCALE } = process.env;
   const directoryName = [test.info().project.name, SCREENSHOT_WIDTH, SCREENSHOT_FONT_SCALE]
     .filter(Boolean)
@@ -41,5 +37,16 @@ export async function capture(page: Page, name: string): Promise<void> {
   await page.screenshot({
     path: path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`),
   });
+}
+
+/** Writes screenshots/<language>/<name>.png, and fails on a serious accessibility violation. */
+export async function capture(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await page.waitForFunction(() =>
+    [...document.images].every(image => image.complete || image.loading === 'lazy'),
+  );
+  if (!test.info().config.metadata.isAuditOnly) {
+    await writeScreenshot(page, name);
+  }
   expect.soft(await findSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
 }
