@@ -39,7 +39,12 @@ export function lockClippedViews(): void {
   document.addEventListener(
     'scroll',
     ({ target }) => {
-      if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+      // Assigning scrollTop, even its current value, cancels an animated horizontal scroll.
+      if (
+        target instanceof HTMLDivElement &&
+        target.scrollTop !== 0 &&
+        getComputedStyle(target).overflowY === 'hidden'
+      ) {
         target.scrollTop = 0;
       }
     },
