@@ -42,7 +42,7 @@ test('two staff phones stay in step from a new order to its collection', async (
   await expect(kitchen.getByText('No orders ready')).toBeVisible();
 });
 
-test('acceptance check 9: Our driver creates no offer and opens the active delivery', async ({
+test('check 9: Our driver creates no offer and opens the active delivery', async ({
   openPhone,
   location,
   customer,

@@ -33,7 +33,7 @@ async function measureBytes(response: Response): Promise<number> {
   return responseBodySize + responseHeadersSize;
 }
 
-test('lists verified restaurants nearest first, and no unverified one', async ({
+test('check 1: Home lists verified restaurants nearest first, and no unverified one', async ({
   location,
   openPhone,
 }) => {
@@ -54,7 +54,7 @@ test('lists verified restaurants nearest first, and no unverified one', async ({
   await expect(page.getByRole('heading', { name: 'Near you' })).toBeVisible();
 });
 
-test('charges the same delivery fee on baskets of 50 and 500 MAD', async ({
+test('check 3: the delivery fee is the same on baskets of 50 and 500 MAD', async ({
   restaurant,
   openPhone,
 }) => {
@@ -71,7 +71,7 @@ test('charges the same delivery fee on baskets of 50 and 500 MAD', async ({
   await expect(page.getByRole('button', { name: /^Checkout, 510.00/ })).toBeEnabled();
 });
 
-test('shows a fee of 0 and a total equal to the subtotal for pickup', async ({
+test('check 4: pickup has a fee of 0 and a total equal to the subtotal', async ({
   restaurant,
   openPhone,
 }) => {

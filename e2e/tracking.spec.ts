@@ -37,7 +37,7 @@ async function openTracking(page: Page, headline: string): Promise<void> {
   await expect(page.getByText('Cash to pay')).toBeVisible();
 }
 
-test('the customer sees a rejection and its reason within 5 s', async ({
+test('check 6: the customer sees a rejection and its reason within 5 s', async ({
   openPhone,
   customer,
   restaurant,
@@ -54,7 +54,7 @@ test('the customer sees a rejection and its reason within 5 s', async ({
   await expect(page.getByRole('heading', { name: 'Order rejected' })).toBeVisible();
 });
 
-test("the customer's pin follows a courier who moves 200 m with the app in the background", async ({
+test("check 7: the customer's pin follows a courier who moves 200 m with the app in the background", async ({
   openPhone,
   customer,
   restaurant,
@@ -76,7 +76,7 @@ test("the customer's pin follows a courier who moves 200 m with the app in the b
     .toBeLessThanOrEqual(offsetNorth(start, -0.2).lat);
 });
 
-test('after Delivered, pings stop and the stored location no longer changes', async ({
+test('check 8: after Delivered, pings stop and the stored location no longer changes', async ({
   openPhone,
   customer,
   restaurant,
