@@ -80,6 +80,11 @@ module.exports = [
     },
   },
   {
+    // A catalog is one list of texts, whatever its length.
+    files: ['src/i18n/{fr,ar,en}/**'],
+    rules: { 'max-lines': 'off' },
+  },
+  {
     files: ['*.config.js', 'scripts/**', 'e2e/**'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
