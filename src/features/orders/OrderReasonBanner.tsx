@@ -12,7 +12,9 @@ export function OrderReasonBanner({ order }: { order: OrderRead }) {
     return null;
   }
 
-  const isOwnCancellation = cancelledBy === 'customer' && capacity === 'customer';
+  // A `restaurant` or `admin` cancellation can come from a colleague.
+  const isOwnCancellation =
+    cancelledBy === capacity && (capacity === 'customer' || capacity === 'driver');
   const summary =
     cancelledBy === null
       ? t('rejectedByRestaurant')
