@@ -16,3 +16,7 @@ test('takes the direction from the first letter, not from leading digits', () =>
 test('ignores an isolated name when detecting the direction of a sentence', () => {
   expect(detectDirection(`${isolateText('Dar Zhor')} مغلق`)).toBe('rtl');
 });
+
+test('isolates each line of a text separately', () => {
+  expect(isolateText('Sans sel.\nMerci !')).toBe('\u2068Sans sel.\u2069\n\u2068Merci !\u2069');
+});

@@ -7,7 +7,8 @@ export type Script = 'latin' | 'arabic';
 
 /** Wraps user-typed text so that its direction does not reorder the sentence around it. */
 export function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
+  // A line break ends an isolate, so each line needs its own.
+  return `\u2068${text.replaceAll('\n', '\u2069\n\u2068')}\u2069`;
 }
 
 /** Keeps digit groups, such as those of a phone number, in order inside Arabic text. */
