@@ -16,6 +16,8 @@ export type SheetContentProps = {
   /** Set when `children` draw the title themselves. */
   isTitleHidden?: boolean;
   subtitle?: string;
+  /** A sentence below the title. */
+  message?: string;
   titleStart?: ReactNode;
   titleEnd?: ReactNode;
   /** An edge-to-edge image in place of the handle. */
@@ -38,6 +40,7 @@ export function SheetContent({
   title,
   isTitleHidden,
   subtitle,
+  message,
   titleStart,
   titleEnd,
   cover,
@@ -82,6 +85,11 @@ export function SheetContent({
                   {subtitle}
                 </Text>
               ) : null}
+              {message ? (
+                <Text color="textSecondary" style={styles.message}>
+                  {message}
+                </Text>
+              ) : null}
             </Column>
             {titleEnd}
           </Row>
@@ -94,4 +102,5 @@ export function SheetContent({
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  message: { marginTop: spacing.xs },
 });

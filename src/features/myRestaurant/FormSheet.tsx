@@ -4,13 +4,20 @@ import { BottomSheet, DiscardSheet, type SheetProps } from '../../components';
 import { SaveFooter, type SaveFooterProps } from './SaveFooter';
 
 type FormSheetProps = SheetProps &
-  SaveFooterProps & { title: string; titleEnd?: ReactNode; isDirty: boolean; children: ReactNode };
+  SaveFooterProps & {
+    title: string;
+    message?: string;
+    titleEnd?: ReactNode;
+    isDirty: boolean;
+    children: ReactNode;
+  };
 
 /** A sheet with a save button, which asks before it closes while `isDirty`. */
 export function FormSheet({
   isOpen,
   onClose,
   title,
+  message,
   titleEnd,
   isDirty,
   children,
@@ -29,6 +36,7 @@ export function FormSheet({
         isOpen={isOpen}
         onClose={isDirty ? () => setIsDiscarding(true) : onClose}
         title={title}
+        message={message}
         titleEnd={titleEnd}
         footer={<SaveFooter {...footerProps} />}
       >

@@ -29,7 +29,7 @@ export function PauseSheet({
       isOpen={isOpen}
       onClose={closeSheet}
       title={t('pause.title')}
-      subtitle={t('pause.message')}
+      message={t('pause.message')}
       footer={
         <SaveFooter
           saveLabel={t('pause.confirm')}

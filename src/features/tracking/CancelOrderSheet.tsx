@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/ApiError';
 import { getErrorMessage } from '../../api/errorMessages';
 import type { OrderRead } from '../../api/generated';
-import { BottomSheet, Button, ConfirmSheet, type SheetProps, Text } from '../../components';
+import { BottomSheet, Button, ConfirmSheet, type SheetProps } from '../../components';
 import { isolateText } from '../../i18n';
 import { useUpdateOrderStatus } from '../orders/orderMutations';
 import { RestaurantRow } from './contactRows';
@@ -47,9 +47,9 @@ export function CancelOrderSheet({ order, isOpen, onClose }: SheetProps & { orde
         isOpen={isOpen && !canCancel && order.isActive}
         onClose={closeSheet}
         title={t('cancel.tooLateTitle')}
+        message={t('cancel.tooLateMessage', { restaurant })}
         footer={<Button label={t('cancel.understood')} onPress={closeSheet} />}
       >
-        <Text color="textSecondary">{t('cancel.tooLateMessage', { restaurant })}</Text>
         <RestaurantRow restaurant={order.restaurant} />
       </BottomSheet>
     </>

@@ -16,7 +16,6 @@ import {
   RadioRow,
   type SheetProps,
   showToast,
-  Text,
 } from '../../../components';
 import { parseAmount, toCentimes, toMad } from '../../../lib/money';
 import { useAmountSchema } from '../../cash/useAmountSchema';
@@ -92,12 +91,12 @@ export function AdjustmentSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={t('cash.adjust')}
+      message={t('cash.message')}
       isDirty={formState.isDirty}
       saveLabel={t('cash.save')}
       mutation={mutation}
       onSave={saveAdjustment}
     >
-      <Text color="textSecondary">{t('cash.message')}</Text>
       <Column role="radiogroup" aria-label={t('cash.direction')}>
         {DIRECTIONS.map(direction => (
           <RadioRow
