@@ -93,7 +93,12 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', paddingVertical: spacing.xs, borderRadius: radius.full },
+  button: {
+    minWidth: 88,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radius.full,
+  },
   compact: { minHeight: sizes.touchTarget, paddingStart: spacing.lg, paddingEnd: spacing.lg },
   regular: { minHeight: sizes.control, paddingStart: 20, paddingEnd: 20 },
   large: { minHeight: 64, paddingStart: spacing.xl, paddingEnd: spacing.xl },

@@ -50,6 +50,9 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
+    // The target extends into the margin, so that a short label still aligns with either edge.
+    paddingHorizontal: spacing.sm,
+    marginHorizontal: -spacing.sm,
   },
   label: { flexShrink: 1 },
 });

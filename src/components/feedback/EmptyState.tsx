@@ -40,7 +40,7 @@ export function EmptyState({
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} style={styles.spaced} />}
+      {action && <Button {...action} style={[styles.spaced, styles.action]} />}
     </Column>
   );
 }
@@ -71,4 +71,5 @@ const styles = StyleSheet.create({
   heroTitle: { marginTop: spacing.sm },
   spaced: { marginTop: spacing.lg },
   message: { maxWidth: 320 },
+  action: { minWidth: 152 },
 });

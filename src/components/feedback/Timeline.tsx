@@ -56,14 +56,14 @@ export function Timeline({
             aria-label={joinLabels(label, time, t(`timeline.${state}`))}
             style={styles.step}
           >
-            <Row gap="xxs" style={styles.track}>
+            <Row gap="xxs">
               <Connector isVisible={index > 0} isDone={index <= currentIndex} />
               <View style={[styles.circle, { backgroundColor: colors[stepColors.circle] }]}>
                 <Icon name={state === 'done' ? 'check' : icon} size={18} color={stepColors.icon} />
               </View>
               <Connector isVisible={index < steps.length - 1} isDone={index < currentIndex} />
             </Row>
-            <Text {...labelProps} color={stepColors.label}>
+            <Text {...labelProps} color={stepColors.label} style={styles.label}>
               {label}
             </Text>
             {time ? (
@@ -81,7 +81,8 @@ export function Timeline({
 const styles = StyleSheet.create({
   timeline: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   step: { flexGrow: 1, flexShrink: 1 },
-  track: { marginBottom: spacing.xs },
+  // A single line clips to its box, and Arabic dots and vowel marks exceed the line height.
+  label: { paddingVertical: spacing.xs, marginBottom: -spacing.xs },
   connector: { flex: 1, height: 2 },
   circle: {
     alignItems: 'center',

@@ -19,12 +19,13 @@ export function OrderLineList({ lines }: { lines: readonly OrderLineSummary[] })
   const { t } = useTranslation();
   const format = useFormat();
   const detailProps = { variant: 'bodySmall', color: 'textSecondary' } as const;
+  const quantityStyle = lines.some(({ qty }) => qty >= 10) ? styles.twoDigits : styles.oneDigit;
 
   return (
     <Column gap="sm">
       {lines.map(({ qty, name, optionNames = [], note, amountMad }, index) => (
         <Row key={index} accessible align="flex-start">
-          <Text variant="label" color="primaryText" style={styles.quantity}>{`${qty}×`}</Text>
+          <Text variant="label" color="primaryText" style={quantityStyle}>{`${qty}×`}</Text>
           <Column isFlexible>
             <Text>{name}</Text>
             {optionNames.length > 0 && <Text {...detailProps}>{optionNames.join(' · ')}</Text>}
@@ -38,5 +39,6 @@ export function OrderLineList({ lines }: { lines: readonly OrderLineSummary[] })
 }
 
 const styles = StyleSheet.create({
-  quantity: { minWidth: 22 },
+  oneDigit: { minWidth: 22 },
+  twoDigits: { minWidth: 30 },
 });

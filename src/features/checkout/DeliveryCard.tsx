@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, Card, joinLabels, ListRow, SkeletonList, TextButton } from '../../components';
 import { useAppNavigation } from '../../lib/navigation';
@@ -72,7 +71,6 @@ export function DeliveryCard({ checkout, onSelectAddress }: DeliveryCardProps) {
       label={t('common:actions.change')}
       accessibilityLabel={joinLabels(t('common:actions.change'), t('address.title'))}
       onPress={() => setIsPickerOpen(true)}
-      style={styles.changeButton}
     />
   );
   return (
@@ -93,7 +91,3 @@ export function DeliveryCard({ checkout, onSelectAddress }: DeliveryCardProps) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  changeButton: { justifyContent: 'flex-end' },
-});

@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.control,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   name: { flex: 1 },
   otherScript: { maxWidth: '35%' },

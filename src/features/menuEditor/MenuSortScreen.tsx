@@ -40,7 +40,6 @@ function SortRow({ name, index, isLast, onMove }: SortRowProps) {
         </Column>
         <IconButton
           icon="arrow-collapse-up"
-          tone="plain"
           accessibilityLabel={t('sort.moveFirst', { name })}
           isDisabled={isFirst}
           onPress={() => onMove(0)}
