@@ -23,7 +23,7 @@ function WeekHours({ hours, todayIndex }: { hours: OpeningInterval[]; todayIndex
   const format = useFormat();
 
   function formatInterval({ open, close }: OpeningInterval): string {
-    return open === '00:00' && close === '00:00' ? t('hours.allDay') : `${open} – ${close}`;
+    return open === '00:00' && close === '00:00' ? t('hours.allDay') : `${open}–${close}`;
   }
 
   return (

@@ -142,7 +142,7 @@ test('lists the weekly hours and the dated schedules', async () => {
 
   await pressButton('Hours');
 
-  expect(await screen.findByText('18:00 – 02:00')).toBeVisible();
+  expect(await screen.findByText('18:00–02:00')).toBeVisible();
   expect(screen.getByText('From 9 March 2027 to 11 March 2027')).toBeVisible();
 });
 

@@ -43,7 +43,7 @@ function MenuEditor(menu: LoadedMenu) {
             variant="tonal"
             size="compact"
             icon="plus"
-            label={t('category.label')}
+            label={t('category.addShort')}
             accessibilityLabel={t('category.add')}
             onPress={createCategory}
           />

@@ -67,7 +67,7 @@ function OpenStateBanner({ restaurant }: NoticeProps) {
   }
   if (openState.status === 'outside_hours' && restaurant.missingSteps.length === 0) {
     const nextOpeningText = openState.opensAt
-      ? ` ${t('notice.nextOpening', { time: serverFormat.dayAndTime(openState.opensAt) })}`
+      ? `\n${t('notice.nextOpening', { time: serverFormat.dayAndTime(openState.opensAt) })}`
       : '';
     return <Banner icon="clock-outline" message={t('notice.outsideHours') + nextOpeningText} />;
   }

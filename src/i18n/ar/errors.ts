@@ -1,7 +1,7 @@
 import type { Catalog } from '../Catalog';
 
 export const errors: Catalog<'errors'> = {
-  network: 'تعذّر الاتصال بحومة. تحقّق من اتصالك ثم أعد المحاولة.',
+  network: 'لا اتصال بحومة. تحقّق من الشبكة ثم أعد المحاولة.',
   timeout: 'تأخّر الخادم في الرد. أعد المحاولة.',
   invalid_response: 'رد غير متوقع من الخادم. أعد المحاولة أو حدّث التطبيق.',
   unauthenticated: 'سجّل الدخول للمتابعة.',

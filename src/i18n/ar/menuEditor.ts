@@ -17,6 +17,7 @@ export const menuEditor: Catalog<'menuEditor'> = {
   category: {
     label: 'الفئة',
     add: 'إضافة فئة',
+    addShort: 'فئة',
     choose: 'اختر',
     required: 'اختر فئة.',
     newTitle: 'فئة جديدة',

@@ -17,6 +17,7 @@ export const menuEditor: Catalog<'menuEditor'> = {
   category: {
     label: 'Category',
     add: 'Add a category',
+    addShort: 'Category',
     choose: 'Choose',
     required: 'Choose a category.',
     newTitle: 'New category',

@@ -16,7 +16,7 @@ export const applications = {
     choose: 'Placer sur la carte',
     chooseHint: 'Là où les commandes sont retirées',
     required: 'Placez le restaurant sur la carte.',
-    hint: 'L’entrée du restaurant',
+    hint: 'Entrée du restaurant',
     confirm: 'Confirmer l’emplacement',
   },
   zone: {

@@ -1,5 +1,5 @@
 export const errors = {
-  network: 'Impossible de joindre Houma. Vérifiez votre connexion, puis réessayez.',
+  network: 'Houma est injoignable. Vérifiez votre connexion, puis réessayez.',
   timeout: 'Le serveur met trop de temps à répondre. Réessayez.',
   invalid_response: 'Réponse inattendue du serveur. Réessayez ou mettez l’application à jour.',
   unauthenticated: 'Connectez-vous pour continuer.',

@@ -15,6 +15,7 @@ export const menuEditor = {
   category: {
     label: 'Catégorie',
     add: 'Ajouter une catégorie',
+    addShort: 'Catégorie',
     choose: 'Choisir',
     required: 'Choisissez une catégorie.',
     newTitle: 'Nouvelle catégorie',

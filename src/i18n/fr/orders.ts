@@ -16,7 +16,7 @@ export const orders = {
     cancelled: 'Annulée',
   },
   reasons: {
-    item_sold_out: 'Un article est épuisé',
+    item_sold_out: 'Un plat est épuisé',
     too_busy: 'Trop de commandes en cours',
     closing: 'Le restaurant ferme',
     no_courier: 'Aucun livreur disponible',

@@ -3,7 +3,7 @@ export const settings = {
   open: {
     title: 'Restaurant ouvert',
     on: 'Vous recevez des commandes',
-    off: 'Aucune nouvelle commande',
+    off: 'Commandes interrompues',
   },
   pickup: {
     title: 'À emporter',

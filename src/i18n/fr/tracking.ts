@@ -19,7 +19,7 @@ export const tracking = {
     accepted: 'La préparation va commencer.',
     preparing: 'Le restaurant prépare vos plats.',
     ready: 'Le livreur va récupérer votre commande.',
-    readyAtCounter: 'Donnez votre numéro au comptoir.',
+    readyAtCounter: 'Donnez ce numéro au comptoir.',
     lookingForCourier:
       'Votre commande est prête. L’heure d’arrivée s’affichera dès qu’un livreur l’aura acceptée.',
     picked_up: 'Le livreur se dirige vers vous.',
@@ -47,7 +47,7 @@ export const tracking = {
     awaitingAnswer: 'En attente de réponse',
     atCounter: 'À retirer au comptoir',
   },
-  pickupNumber: 'Votre numéro',
+  pickupNumber: 'Numéro de commande',
   mapLabel: 'Carte de la livraison',
   courier: {
     verified: 'Livreur vérifié',
