@@ -32,7 +32,7 @@ test('verifications', async ({ openPhone, t }) => {
     name: new RegExp(`^${t('admin:verifications.approve')}`),
   });
   await approveButtons.first().waitFor();
-  await capture(page, 'admin-verifications');
+  await capture(page, 'admin-verifications-no-zone');
 
   await approveButtons.first().click();
   await captureSheet(page, 'admin-approval');
@@ -55,6 +55,8 @@ test('verifications', async ({ openPhone, t }) => {
 
 test('zones', async ({ openPhone, t }) => {
   const page = await openPhone({ user: await signInTestLogin('admin') });
+  await page.getByText('Rôtisserie Al Amal').waitFor();
+  await capture(page, 'admin-verifications');
   await page.getByRole('tab', { name: t('shell:tabs.AdminOrders') }).click();
   await page.getByText(t('admin:orders.empty.title')).waitFor();
   await capture(page, 'admin-orders-empty');

@@ -12,7 +12,9 @@ import { capture, test } from '../support/screenshots';
 
 const PLATFORM_DISPATCH = { prepMin: 5, dispatch: 'platform' };
 
-test('application', async ({ openPhone, customer, admin, t }) => {
+test('application', async ({ openPhone, customer, admin, language, t }) => {
+  // The server writes notifications in the account's language.
+  await customer.api.patch('/users/me', { language });
   const page = await openPhone({ user: customer });
   const click = (name: string) => page.getByRole('button', { name }).click();
   await page.getByRole('tab', { name: t('shell:tabs.Account') }).click();
