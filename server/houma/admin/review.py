@@ -29,12 +29,12 @@ PUSH_TEXTS: dict[Decision, PushTranslations] = {
     },
     Decision.REJECT: {
         Language.FRENCH: PushText("Demande refusée", "Lisez le motif, puis renvoyez la demande."),
-        Language.ARABIC: PushText("تم رفض طلبك", "اطّلع على السبب ثم أعد إرسال الطلب."),
+        Language.ARABIC: PushText("رُفض طلب انضمامك", "اطّلع على السبب ثم أعد إرسال الطلب."),
         Language.ENGLISH: PushText("Application rejected", "Read the reason, then apply again."),
     },
     Decision.SUSPEND: {
         Language.FRENCH: PushText("Activité suspendue", "Vous ne recevez plus de commandes."),
-        Language.ARABIC: PushText("تم تعليق نشاطك", "لن تتوصل بطلبات جديدة."),
+        Language.ARABIC: PushText("تم إيقاف نشاطك", "لن تتوصل بطلبات جديدة."),
         Language.ENGLISH: PushText("Activity suspended", "You will get no new orders."),
     },
     Decision.RESTORE: {

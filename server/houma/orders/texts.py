@@ -5,7 +5,7 @@ from houma.orders.models import OrderStatus
 from houma.users.models import Language
 
 TITLES = {
-    Language.FRENCH: "Commande nº {number}",
+    Language.FRENCH: "Commande n° {number}",
     Language.ARABIC: "الطلب رقم {number}",
     Language.ENGLISH: "Order no. {number}",
 }
@@ -40,7 +40,7 @@ CUSTOMER_TEXTS_BY_STATUS = {
     ),
     OrderStatus.DELIVERED: build_translations(
         "Commande livrée. Bon appétit !",
-        "تم توصيل طلبك. بالصحة والراحة!",
+        "تم تسليم طلبك. بالصحة والراحة!",
         "Order delivered. Enjoy your meal!",
     ),
     OrderStatus.REJECTED: build_translations(

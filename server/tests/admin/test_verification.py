@@ -116,5 +116,5 @@ def test_rejection_is_pushed_in_the_language_of_the_applicant(call_admin, runtim
     call_admin("POST", f"couriers/{applicant.id}/reject", {"reason": "Permis manquant"})
 
     (push,) = runtime.services.push_sender.pushes
-    assert (push.user_id, push.title) == (applicant.id, "تم رفض طلبك")
+    assert (push.user_id, push.title) == (applicant.id, "رُفض طلب انضمامك")
     assert push.data == {"type": "account", "role": "customer"}
