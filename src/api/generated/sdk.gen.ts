@@ -21,6 +21,174 @@ export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends 
 };
 
 /**
+ * List Restaurants
+ */
+export const listRestaurants = <ThrowOnError extends boolean = true>(options: Options<ListRestaurantsData, ThrowOnError>): RequestResult<ListRestaurantsResponses, ListRestaurantsErrors, ThrowOnError> => (options.client ?? client).get<ListRestaurantsResponses, ListRestaurantsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListRestaurantsResponse.parseAsync(data),
+    url: '/restaurants',
+    ...options
+});
+
+/**
+ * Submit Restaurant Application
+ */
+export const submitRestaurantApplication = <ThrowOnError extends boolean = true>(options: Options<SubmitRestaurantApplicationData, ThrowOnError>): RequestResult<SubmitRestaurantApplicationResponses, SubmitRestaurantApplicationErrors, ThrowOnError> => (options.client ?? client).post<SubmitRestaurantApplicationResponses, SubmitRestaurantApplicationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSubmitRestaurantApplicationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/restaurants',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Restaurant
+ */
+export const getRestaurant = <ThrowOnError extends boolean = true>(options: Options<GetRestaurantData, ThrowOnError>): RequestResult<GetRestaurantResponses, GetRestaurantErrors, ThrowOnError> => (options.client ?? client).get<GetRestaurantResponses, GetRestaurantErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetRestaurantResponse.parseAsync(data),
+    url: '/restaurants/{restaurantId}',
+    ...options
+});
+
+/**
+ * Get Menu
+ */
+export const getMenu = <ThrowOnError extends boolean = true>(options: Options<GetMenuData, ThrowOnError>): RequestResult<GetMenuResponses, GetMenuErrors, ThrowOnError> => (options.client ?? client).get<GetMenuResponses, GetMenuErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetMenuResponse.parseAsync(data),
+    url: '/restaurants/{restaurantId}/menu',
+    ...options
+});
+
+/**
+ * Get Courier State
+ */
+export const getCourierState = <ThrowOnError extends boolean = true>(options?: Options<GetCourierStateData, ThrowOnError>): RequestResult<GetCourierStateResponses, GetCourierStateErrors, ThrowOnError> => (options?.client ?? client).get<GetCourierStateResponses, GetCourierStateErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetCourierStateResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me',
+    ...options
+});
+
+/**
+ * Submit Courier Application
+ */
+export const submitCourierApplication = <ThrowOnError extends boolean = true>(options: Options<SubmitCourierApplicationData, ThrowOnError>): RequestResult<SubmitCourierApplicationResponses, SubmitCourierApplicationErrors, ThrowOnError> => (options.client ?? client).put<SubmitCourierApplicationResponses, SubmitCourierApplicationErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zSubmitCourierApplicationResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/application',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Update Courier Position
+ */
+export const updateCourierPosition = <ThrowOnError extends boolean = true>(options: Options<UpdateCourierPositionData, ThrowOnError>): RequestResult<UpdateCourierPositionResponses, UpdateCourierPositionErrors, ThrowOnError> => (options.client ?? client).put<UpdateCourierPositionResponses, UpdateCourierPositionErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUpdateCourierPositionResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/position',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Upload Pings
+ *
+ * Open to staff drivers too. Without an active delivery, it tells the tracker to stop.
+ */
+export const uploadPings = <ThrowOnError extends boolean = true>(options: Options<UploadPingsData, ThrowOnError>): RequestResult<UploadPingsResponses, UploadPingsErrors, ThrowOnError> => (options.client ?? client).post<UploadPingsResponses, UploadPingsErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zUploadPingsResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/couriers/me/pings',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Orders
+ *
+ * The orders that the caller placed, newest first.
+ */
+export const listOrders = <ThrowOnError extends boolean = true>(options?: Options<ListOrdersData, ThrowOnError>): RequestResult<ListOrdersResponses, ListOrdersErrors, ThrowOnError> => (options?.client ?? client).get<ListOrdersResponses, ListOrdersErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListOrdersResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders',
+    ...options
+});
+
+/**
+ * Create Order
+ */
+export const createOrder = <ThrowOnError extends boolean = true>(options: Options<CreateOrderData, ThrowOnError>): RequestResult<CreateOrderResponses, CreateOrderErrors, ThrowOnError> => (options.client ?? client).post<CreateOrderResponses, CreateOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zCreateOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Look Up Order
+ *
+ * The order that an idempotency key created, if any.
+ */
+export const lookUpOrder = <ThrowOnError extends boolean = true>(options: Options<LookUpOrderData, ThrowOnError>): RequestResult<LookUpOrderResponses, LookUpOrderErrors, ThrowOnError> => (options.client ?? client).get<LookUpOrderResponses, LookUpOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zLookUpOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/lookup',
+    ...options
+});
+
+/**
+ * Get Order
+ */
+export const getOrder = <ThrowOnError extends boolean = true>(options: Options<GetOrderData, ThrowOnError>): RequestResult<GetOrderResponses, GetOrderErrors, ThrowOnError> => (options.client ?? client).get<GetOrderResponses, GetOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zGetOrderResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/orders/{orderId}',
+    ...options
+});
+
+/**
+ * List Active Deliveries
+ *
+ * The orders that the caller is delivering, as a courier or a staff driver, oldest first.
+ */
+export const listActiveDeliveries = <ThrowOnError extends boolean = true>(options?: Options<ListActiveDeliveriesData, ThrowOnError>): RequestResult<ListActiveDeliveriesResponses, ListActiveDeliveriesErrors, ThrowOnError> => (options?.client ?? client).get<ListActiveDeliveriesResponses, ListActiveDeliveriesErrors, ThrowOnError>({
+    responseType: 'json',
+    responseValidator: async (data) => await zListActiveDeliveriesResponse.parseAsync(data),
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/deliveries',
+    ...options
+});
+
+/**
  * Request Sign In Code
  *
  * Send a code in the language of Accept-Language, alike to known and unknown numbers.
@@ -219,41 +387,6 @@ export const getZoneSuggestion = <ThrowOnError extends boolean = true>(options: 
 });
 
 /**
- * List Restaurants
- */
-export const listRestaurants = <ThrowOnError extends boolean = true>(options: Options<ListRestaurantsData, ThrowOnError>): RequestResult<ListRestaurantsResponses, ListRestaurantsErrors, ThrowOnError> => (options.client ?? client).get<ListRestaurantsResponses, ListRestaurantsErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zListRestaurantsResponse.parseAsync(data),
-    url: '/restaurants',
-    ...options
-});
-
-/**
- * Submit Restaurant Application
- */
-export const submitRestaurantApplication = <ThrowOnError extends boolean = true>(options: Options<SubmitRestaurantApplicationData, ThrowOnError>): RequestResult<SubmitRestaurantApplicationResponses, SubmitRestaurantApplicationErrors, ThrowOnError> => (options.client ?? client).post<SubmitRestaurantApplicationResponses, SubmitRestaurantApplicationErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zSubmitRestaurantApplicationResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/restaurants',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
-});
-
-/**
- * Get Restaurant
- */
-export const getRestaurant = <ThrowOnError extends boolean = true>(options: Options<GetRestaurantData, ThrowOnError>): RequestResult<GetRestaurantResponses, GetRestaurantErrors, ThrowOnError> => (options.client ?? client).get<GetRestaurantResponses, GetRestaurantErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zGetRestaurantResponse.parseAsync(data),
-    url: '/restaurants/{restaurantId}',
-    ...options
-});
-
-/**
  * Get My Restaurant
  */
 export const getMyRestaurant = <ThrowOnError extends boolean = true>(options?: Options<GetMyRestaurantData, ThrowOnError>): RequestResult<GetMyRestaurantResponses, GetMyRestaurantErrors, ThrowOnError> => (options?.client ?? client).get<GetMyRestaurantResponses, GetMyRestaurantErrors, ThrowOnError>({
@@ -414,16 +547,6 @@ export const declineInvitation = <ThrowOnError extends boolean = true>(options: 
 });
 
 /**
- * Get Menu
- */
-export const getMenu = <ThrowOnError extends boolean = true>(options: Options<GetMenuData, ThrowOnError>): RequestResult<GetMenuResponses, GetMenuErrors, ThrowOnError> => (options.client ?? client).get<GetMenuResponses, GetMenuErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zGetMenuResponse.parseAsync(data),
-    url: '/restaurants/{restaurantId}/menu',
-    ...options
-});
-
-/**
  * Get Editable Menu
  *
  * Unlike the public menu, this includes empty categories and needs no verification.
@@ -564,71 +687,6 @@ export const uploadPhoto = <ThrowOnError extends boolean = true>(options: Option
 });
 
 /**
- * List Orders
- *
- * The orders that the caller placed, newest first.
- */
-export const listOrders = <ThrowOnError extends boolean = true>(options?: Options<ListOrdersData, ThrowOnError>): RequestResult<ListOrdersResponses, ListOrdersErrors, ThrowOnError> => (options?.client ?? client).get<ListOrdersResponses, ListOrdersErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zListOrdersResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/orders',
-    ...options
-});
-
-/**
- * Create Order
- */
-export const createOrder = <ThrowOnError extends boolean = true>(options: Options<CreateOrderData, ThrowOnError>): RequestResult<CreateOrderResponses, CreateOrderErrors, ThrowOnError> => (options.client ?? client).post<CreateOrderResponses, CreateOrderErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zCreateOrderResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/orders',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
-});
-
-/**
- * Look Up Order
- *
- * The order that an idempotency key created, if any.
- */
-export const lookUpOrder = <ThrowOnError extends boolean = true>(options: Options<LookUpOrderData, ThrowOnError>): RequestResult<LookUpOrderResponses, LookUpOrderErrors, ThrowOnError> => (options.client ?? client).get<LookUpOrderResponses, LookUpOrderErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zLookUpOrderResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/orders/lookup',
-    ...options
-});
-
-/**
- * Get Order
- */
-export const getOrder = <ThrowOnError extends boolean = true>(options: Options<GetOrderData, ThrowOnError>): RequestResult<GetOrderResponses, GetOrderErrors, ThrowOnError> => (options.client ?? client).get<GetOrderResponses, GetOrderErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zGetOrderResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/orders/{orderId}',
-    ...options
-});
-
-/**
- * List Active Deliveries
- *
- * The orders that the caller is delivering, as a courier or a staff driver, oldest first.
- */
-export const listActiveDeliveries = <ThrowOnError extends boolean = true>(options?: Options<ListActiveDeliveriesData, ThrowOnError>): RequestResult<ListActiveDeliveriesResponses, ListActiveDeliveriesErrors, ThrowOnError> => (options?.client ?? client).get<ListActiveDeliveriesResponses, ListActiveDeliveriesErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zListActiveDeliveriesResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/deliveries',
-    ...options
-});
-
-/**
  * List Board Orders
  *
  * Every active order of the restaurant, oldest first.
@@ -663,64 +721,6 @@ export const markOrdersDisplayed = <ThrowOnError extends boolean = true>(options
     responseValidator: async (data) => await zMarkOrdersDisplayedResponse.parseAsync(data),
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/restaurants/{restaurantId}/orders/displayed',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
-});
-
-/**
- * Get Courier State
- */
-export const getCourierState = <ThrowOnError extends boolean = true>(options?: Options<GetCourierStateData, ThrowOnError>): RequestResult<GetCourierStateResponses, GetCourierStateErrors, ThrowOnError> => (options?.client ?? client).get<GetCourierStateResponses, GetCourierStateErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zGetCourierStateResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/couriers/me',
-    ...options
-});
-
-/**
- * Submit Courier Application
- */
-export const submitCourierApplication = <ThrowOnError extends boolean = true>(options: Options<SubmitCourierApplicationData, ThrowOnError>): RequestResult<SubmitCourierApplicationResponses, SubmitCourierApplicationErrors, ThrowOnError> => (options.client ?? client).put<SubmitCourierApplicationResponses, SubmitCourierApplicationErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zSubmitCourierApplicationResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/couriers/me/application',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
-});
-
-/**
- * Update Courier Position
- */
-export const updateCourierPosition = <ThrowOnError extends boolean = true>(options: Options<UpdateCourierPositionData, ThrowOnError>): RequestResult<UpdateCourierPositionResponses, UpdateCourierPositionErrors, ThrowOnError> => (options.client ?? client).put<UpdateCourierPositionResponses, UpdateCourierPositionErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zUpdateCourierPositionResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/couriers/me/position',
-    ...options,
-    headers: {
-        'Content-Type': 'application/json',
-        ...options.headers
-    }
-});
-
-/**
- * Upload Pings
- *
- * Open to staff drivers too. Without an active delivery, it tells the tracker to stop.
- */
-export const uploadPings = <ThrowOnError extends boolean = true>(options: Options<UploadPingsData, ThrowOnError>): RequestResult<UploadPingsResponses, UploadPingsErrors, ThrowOnError> => (options.client ?? client).post<UploadPingsResponses, UploadPingsErrors, ThrowOnError>({
-    responseType: 'json',
-    responseValidator: async (data) => await zUploadPingsResponse.parseAsync(data),
-    security: [{ scheme: 'bearer', type: 'http' }],
-    url: '/couriers/me/pings',
     ...options,
     headers: {
         'Content-Type': 'application/json',

@@ -3096,6 +3096,456 @@ export type OutsideDeliveryAreaDetails = {
     pickupEnabled: boolean;
 };
 
+export type ListRestaurantsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Lat
+         */
+        lat: number;
+        /**
+         * Lng
+         */
+        lng: number;
+        /**
+         * Query
+         */
+        query?: string;
+        mode?: OrderMode;
+        /**
+         * Restaurantids
+         */
+        restaurantIds?: Array<string> | null;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/restaurants';
+};
+
+export type ListRestaurantsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListRestaurantsError = ListRestaurantsErrors[keyof ListRestaurantsErrors];
+
+export type ListRestaurantsResponses = {
+    /**
+     * Successful Response
+     */
+    200: RestaurantPage;
+};
+
+export type ListRestaurantsResponse = ListRestaurantsResponses[keyof ListRestaurantsResponses];
+
+export type SubmitRestaurantApplicationData = {
+    body: RestaurantApplicationWrite;
+    path?: never;
+    query?: never;
+    url: '/restaurants';
+};
+
+export type SubmitRestaurantApplicationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SubmitRestaurantApplicationError = SubmitRestaurantApplicationErrors[keyof SubmitRestaurantApplicationErrors];
+
+export type SubmitRestaurantApplicationResponses = {
+    /**
+     * Successful Response
+     */
+    201: ManagedRestaurant;
+};
+
+export type SubmitRestaurantApplicationResponse = SubmitRestaurantApplicationResponses[keyof SubmitRestaurantApplicationResponses];
+
+export type GetRestaurantData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: {
+        /**
+         * Lat
+         */
+        lat?: number | null;
+        /**
+         * Lng
+         */
+        lng?: number | null;
+    };
+    url: '/restaurants/{restaurantId}';
+};
+
+export type GetRestaurantErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetRestaurantError = GetRestaurantErrors[keyof GetRestaurantErrors];
+
+export type GetRestaurantResponses = {
+    /**
+     * Successful Response
+     */
+    200: RestaurantDetails;
+};
+
+export type GetRestaurantResponse = GetRestaurantResponses[keyof GetRestaurantResponses];
+
+export type GetMenuData = {
+    body?: never;
+    path: {
+        /**
+         * Restaurantid
+         */
+        restaurantId: string;
+    };
+    query?: never;
+    url: '/restaurants/{restaurantId}/menu';
+};
+
+export type GetMenuErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetMenuError = GetMenuErrors[keyof GetMenuErrors];
+
+export type GetMenuResponses = {
+    /**
+     * Successful Response
+     */
+    200: Menu;
+};
+
+export type GetMenuResponse = GetMenuResponses[keyof GetMenuResponses];
+
+export type GetCourierStateData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/couriers/me';
+};
+
+export type GetCourierStateErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetCourierStateError = GetCourierStateErrors[keyof GetCourierStateErrors];
+
+export type GetCourierStateResponses = {
+    /**
+     * Successful Response
+     */
+    200: CourierState;
+};
+
+export type GetCourierStateResponse = GetCourierStateResponses[keyof GetCourierStateResponses];
+
+export type SubmitCourierApplicationData = {
+    body: CourierApplication;
+    path?: never;
+    query?: never;
+    url: '/couriers/me/application';
+};
+
+export type SubmitCourierApplicationErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type SubmitCourierApplicationError = SubmitCourierApplicationErrors[keyof SubmitCourierApplicationErrors];
+
+export type SubmitCourierApplicationResponses = {
+    /**
+     * Successful Response
+     */
+    200: CourierState;
+};
+
+export type SubmitCourierApplicationResponse = SubmitCourierApplicationResponses[keyof SubmitCourierApplicationResponses];
+
+export type UpdateCourierPositionData = {
+    body: Position;
+    path?: never;
+    query?: never;
+    url: '/couriers/me/position';
+};
+
+export type UpdateCourierPositionErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UpdateCourierPositionError = UpdateCourierPositionErrors[keyof UpdateCourierPositionErrors];
+
+export type UpdateCourierPositionResponses = {
+    /**
+     * Successful Response
+     */
+    200: CourierState;
+};
+
+export type UpdateCourierPositionResponse = UpdateCourierPositionResponses[keyof UpdateCourierPositionResponses];
+
+export type UploadPingsData = {
+    body: PingBatch;
+    path?: never;
+    query?: never;
+    url: '/couriers/me/pings';
+};
+
+export type UploadPingsErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type UploadPingsError = UploadPingsErrors[keyof UploadPingsErrors];
+
+export type UploadPingsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PingResponse;
+};
+
+export type UploadPingsResponse = UploadPingsResponses[keyof UploadPingsResponses];
+
+export type ListOrdersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * State
+         */
+        state?: OrderListState | null;
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+    };
+    url: '/orders';
+};
+
+export type ListOrdersErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListOrdersError = ListOrdersErrors[keyof ListOrdersErrors];
+
+export type ListOrdersResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderPage;
+};
+
+export type ListOrdersResponse = ListOrdersResponses[keyof ListOrdersResponses];
+
+export type CreateOrderData = {
+    body: OrderCreate;
+    headers: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key': string;
+    };
+    path?: never;
+    query?: never;
+    url: '/orders';
+};
+
+export type CreateOrderErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type CreateOrderError = CreateOrderErrors[keyof CreateOrderErrors];
+
+export type CreateOrderResponses = {
+    /**
+     * Successful Response
+     */
+    201: OrderRead;
+};
+
+export type CreateOrderResponse = CreateOrderResponses[keyof CreateOrderResponses];
+
+export type LookUpOrderData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Idempotencykey
+         */
+        idempotencyKey: string;
+    };
+    url: '/orders/lookup';
+};
+
+export type LookUpOrderErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type LookUpOrderError = LookUpOrderErrors[keyof LookUpOrderErrors];
+
+export type LookUpOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderLookup;
+};
+
+export type LookUpOrderResponse = LookUpOrderResponses[keyof LookUpOrderResponses];
+
+export type GetOrderData = {
+    body?: never;
+    path: {
+        /**
+         * Orderid
+         */
+        orderId: string;
+    };
+    query?: {
+        /**
+         * Capacity
+         *
+         * Defaults to the caller's first of customer, restaurant and driver.
+         */
+        capacity?: Actor | null;
+    };
+    url: '/orders/{orderId}';
+};
+
+export type GetOrderErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type GetOrderError = GetOrderErrors[keyof GetOrderErrors];
+
+export type GetOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderRead;
+};
+
+export type GetOrderResponse = GetOrderResponses[keyof GetOrderResponses];
+
+export type ListActiveDeliveriesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/deliveries';
+};
+
+export type ListActiveDeliveriesErrors = {
+    /**
+     * Client Error
+     */
+    '4XX': ErrorBody;
+    /**
+     * Server Error
+     */
+    '5XX': ErrorBody;
+};
+
+export type ListActiveDeliveriesError = ListActiveDeliveriesErrors[keyof ListActiveDeliveriesErrors];
+
+export type ListActiveDeliveriesResponses = {
+    /**
+     * Successful Response
+     */
+    200: OrderList;
+};
+
+export type ListActiveDeliveriesResponse = ListActiveDeliveriesResponses[keyof ListActiveDeliveriesResponses];
+
 export type RequestSignInCodeData = {
     body: SignInCodeCreate;
     path?: never;
@@ -3563,129 +4013,6 @@ export type GetZoneSuggestionResponses = {
 
 export type GetZoneSuggestionResponse = GetZoneSuggestionResponses[keyof GetZoneSuggestionResponses];
 
-export type ListRestaurantsData = {
-    body?: never;
-    path?: never;
-    query: {
-        /**
-         * Lat
-         */
-        lat: number;
-        /**
-         * Lng
-         */
-        lng: number;
-        /**
-         * Query
-         */
-        query?: string;
-        mode?: OrderMode;
-        /**
-         * Restaurantids
-         */
-        restaurantIds?: Array<string> | null;
-        /**
-         * Cursor
-         */
-        cursor?: string | null;
-    };
-    url: '/restaurants';
-};
-
-export type ListRestaurantsErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type ListRestaurantsError = ListRestaurantsErrors[keyof ListRestaurantsErrors];
-
-export type ListRestaurantsResponses = {
-    /**
-     * Successful Response
-     */
-    200: RestaurantPage;
-};
-
-export type ListRestaurantsResponse = ListRestaurantsResponses[keyof ListRestaurantsResponses];
-
-export type SubmitRestaurantApplicationData = {
-    body: RestaurantApplicationWrite;
-    path?: never;
-    query?: never;
-    url: '/restaurants';
-};
-
-export type SubmitRestaurantApplicationErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type SubmitRestaurantApplicationError = SubmitRestaurantApplicationErrors[keyof SubmitRestaurantApplicationErrors];
-
-export type SubmitRestaurantApplicationResponses = {
-    /**
-     * Successful Response
-     */
-    201: ManagedRestaurant;
-};
-
-export type SubmitRestaurantApplicationResponse = SubmitRestaurantApplicationResponses[keyof SubmitRestaurantApplicationResponses];
-
-export type GetRestaurantData = {
-    body?: never;
-    path: {
-        /**
-         * Restaurantid
-         */
-        restaurantId: string;
-    };
-    query?: {
-        /**
-         * Lat
-         */
-        lat?: number | null;
-        /**
-         * Lng
-         */
-        lng?: number | null;
-    };
-    url: '/restaurants/{restaurantId}';
-};
-
-export type GetRestaurantErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type GetRestaurantError = GetRestaurantErrors[keyof GetRestaurantErrors];
-
-export type GetRestaurantResponses = {
-    /**
-     * Successful Response
-     */
-    200: RestaurantDetails;
-};
-
-export type GetRestaurantResponse = GetRestaurantResponses[keyof GetRestaurantResponses];
-
 export type GetMyRestaurantData = {
     body?: never;
     path?: never;
@@ -4135,40 +4462,6 @@ export type DeclineInvitationResponses = {
 
 export type DeclineInvitationResponse = DeclineInvitationResponses[keyof DeclineInvitationResponses];
 
-export type GetMenuData = {
-    body?: never;
-    path: {
-        /**
-         * Restaurantid
-         */
-        restaurantId: string;
-    };
-    query?: never;
-    url: '/restaurants/{restaurantId}/menu';
-};
-
-export type GetMenuErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type GetMenuError = GetMenuErrors[keyof GetMenuErrors];
-
-export type GetMenuResponses = {
-    /**
-     * Successful Response
-     */
-    200: Menu;
-};
-
-export type GetMenuResponse = GetMenuResponses[keyof GetMenuResponses];
-
 export type GetEditableMenuData = {
     body?: never;
     path: {
@@ -4529,183 +4822,6 @@ export type UploadPhotoResponses = {
 
 export type UploadPhotoResponse = UploadPhotoResponses[keyof UploadPhotoResponses];
 
-export type ListOrdersData = {
-    body?: never;
-    path?: never;
-    query?: {
-        /**
-         * State
-         */
-        state?: OrderListState | null;
-        /**
-         * Cursor
-         */
-        cursor?: string | null;
-    };
-    url: '/orders';
-};
-
-export type ListOrdersErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type ListOrdersError = ListOrdersErrors[keyof ListOrdersErrors];
-
-export type ListOrdersResponses = {
-    /**
-     * Successful Response
-     */
-    200: OrderPage;
-};
-
-export type ListOrdersResponse = ListOrdersResponses[keyof ListOrdersResponses];
-
-export type CreateOrderData = {
-    body: OrderCreate;
-    headers: {
-        /**
-         * Idempotency-Key
-         */
-        'Idempotency-Key': string;
-    };
-    path?: never;
-    query?: never;
-    url: '/orders';
-};
-
-export type CreateOrderErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type CreateOrderError = CreateOrderErrors[keyof CreateOrderErrors];
-
-export type CreateOrderResponses = {
-    /**
-     * Successful Response
-     */
-    201: OrderRead;
-};
-
-export type CreateOrderResponse = CreateOrderResponses[keyof CreateOrderResponses];
-
-export type LookUpOrderData = {
-    body?: never;
-    path?: never;
-    query: {
-        /**
-         * Idempotencykey
-         */
-        idempotencyKey: string;
-    };
-    url: '/orders/lookup';
-};
-
-export type LookUpOrderErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type LookUpOrderError = LookUpOrderErrors[keyof LookUpOrderErrors];
-
-export type LookUpOrderResponses = {
-    /**
-     * Successful Response
-     */
-    200: OrderLookup;
-};
-
-export type LookUpOrderResponse = LookUpOrderResponses[keyof LookUpOrderResponses];
-
-export type GetOrderData = {
-    body?: never;
-    path: {
-        /**
-         * Orderid
-         */
-        orderId: string;
-    };
-    query?: {
-        /**
-         * Capacity
-         *
-         * Defaults to the caller's first of customer, restaurant and driver.
-         */
-        capacity?: Actor | null;
-    };
-    url: '/orders/{orderId}';
-};
-
-export type GetOrderErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type GetOrderError = GetOrderErrors[keyof GetOrderErrors];
-
-export type GetOrderResponses = {
-    /**
-     * Successful Response
-     */
-    200: OrderRead;
-};
-
-export type GetOrderResponse = GetOrderResponses[keyof GetOrderResponses];
-
-export type ListActiveDeliveriesData = {
-    body?: never;
-    path?: never;
-    query?: never;
-    url: '/deliveries';
-};
-
-export type ListActiveDeliveriesErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type ListActiveDeliveriesError = ListActiveDeliveriesErrors[keyof ListActiveDeliveriesErrors];
-
-export type ListActiveDeliveriesResponses = {
-    /**
-     * Successful Response
-     */
-    200: OrderList;
-};
-
-export type ListActiveDeliveriesResponse = ListActiveDeliveriesResponses[keyof ListActiveDeliveriesResponses];
-
 export type ListBoardOrdersData = {
     body?: never;
     path: {
@@ -4816,122 +4932,6 @@ export type MarkOrdersDisplayedResponses = {
 };
 
 export type MarkOrdersDisplayedResponse = MarkOrdersDisplayedResponses[keyof MarkOrdersDisplayedResponses];
-
-export type GetCourierStateData = {
-    body?: never;
-    path?: never;
-    query?: never;
-    url: '/couriers/me';
-};
-
-export type GetCourierStateErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type GetCourierStateError = GetCourierStateErrors[keyof GetCourierStateErrors];
-
-export type GetCourierStateResponses = {
-    /**
-     * Successful Response
-     */
-    200: CourierState;
-};
-
-export type GetCourierStateResponse = GetCourierStateResponses[keyof GetCourierStateResponses];
-
-export type SubmitCourierApplicationData = {
-    body: CourierApplication;
-    path?: never;
-    query?: never;
-    url: '/couriers/me/application';
-};
-
-export type SubmitCourierApplicationErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type SubmitCourierApplicationError = SubmitCourierApplicationErrors[keyof SubmitCourierApplicationErrors];
-
-export type SubmitCourierApplicationResponses = {
-    /**
-     * Successful Response
-     */
-    200: CourierState;
-};
-
-export type SubmitCourierApplicationResponse = SubmitCourierApplicationResponses[keyof SubmitCourierApplicationResponses];
-
-export type UpdateCourierPositionData = {
-    body: Position;
-    path?: never;
-    query?: never;
-    url: '/couriers/me/position';
-};
-
-export type UpdateCourierPositionErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type UpdateCourierPositionError = UpdateCourierPositionErrors[keyof UpdateCourierPositionErrors];
-
-export type UpdateCourierPositionResponses = {
-    /**
-     * Successful Response
-     */
-    200: CourierState;
-};
-
-export type UpdateCourierPositionResponse = UpdateCourierPositionResponses[keyof UpdateCourierPositionResponses];
-
-export type UploadPingsData = {
-    body: PingBatch;
-    path?: never;
-    query?: never;
-    url: '/couriers/me/pings';
-};
-
-export type UploadPingsErrors = {
-    /**
-     * Client Error
-     */
-    '4XX': ErrorBody;
-    /**
-     * Server Error
-     */
-    '5XX': ErrorBody;
-};
-
-export type UploadPingsError = UploadPingsErrors[keyof UploadPingsErrors];
-
-export type UploadPingsResponses = {
-    /**
-     * Successful Response
-     */
-    200: PingResponse;
-};
-
-export type UploadPingsResponse = UploadPingsResponses[keyof UploadPingsResponses];
 
 export type SetCourierOnlineData = {
     body: Position;

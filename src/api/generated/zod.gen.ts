@@ -1728,6 +1728,71 @@ export const zOutsideDeliveryAreaDetails = z.object({
 /**
  * Successful Response
  */
+export const zListRestaurantsResponse = zRestaurantPage;
+
+/**
+ * Successful Response
+ */
+export const zSubmitRestaurantApplicationResponse = zManagedRestaurant;
+
+/**
+ * Successful Response
+ */
+export const zGetRestaurantResponse = zRestaurantDetails;
+
+/**
+ * Successful Response
+ */
+export const zGetMenuResponse = zMenu;
+
+/**
+ * Successful Response
+ */
+export const zGetCourierStateResponse = zCourierState;
+
+/**
+ * Successful Response
+ */
+export const zSubmitCourierApplicationResponse = zCourierState;
+
+/**
+ * Successful Response
+ */
+export const zUpdateCourierPositionResponse = zCourierState;
+
+/**
+ * Successful Response
+ */
+export const zUploadPingsResponse = zPingResponse;
+
+/**
+ * Successful Response
+ */
+export const zListOrdersResponse = zOrderPage;
+
+/**
+ * Successful Response
+ */
+export const zCreateOrderResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zLookUpOrderResponse = zOrderLookup;
+
+/**
+ * Successful Response
+ */
+export const zGetOrderResponse = zOrderRead;
+
+/**
+ * Successful Response
+ */
+export const zListActiveDeliveriesResponse = zOrderList;
+
+/**
+ * Successful Response
+ */
 export const zRequestSignInCodeResponse = zSignInCodeRead;
 
 /**
@@ -1805,21 +1870,6 @@ export const zGetZoneSuggestionResponse = zZoneSuggestion;
 /**
  * Successful Response
  */
-export const zListRestaurantsResponse = zRestaurantPage;
-
-/**
- * Successful Response
- */
-export const zSubmitRestaurantApplicationResponse = zManagedRestaurant;
-
-/**
- * Successful Response
- */
-export const zGetRestaurantResponse = zRestaurantDetails;
-
-/**
- * Successful Response
- */
 export const zGetMyRestaurantResponse = zMyRestaurant;
 
 /**
@@ -1885,11 +1935,6 @@ export const zDeclineInvitationResponse = z.void();
 /**
  * Successful Response
  */
-export const zGetMenuResponse = zMenu;
-
-/**
- * Successful Response
- */
 export const zGetEditableMenuResponse = zMenu;
 
 /**
@@ -1940,31 +1985,6 @@ export const zUploadPhotoResponse = zUploadedPhoto;
 /**
  * Successful Response
  */
-export const zListOrdersResponse = zOrderPage;
-
-/**
- * Successful Response
- */
-export const zCreateOrderResponse = zOrderRead;
-
-/**
- * Successful Response
- */
-export const zLookUpOrderResponse = zOrderLookup;
-
-/**
- * Successful Response
- */
-export const zGetOrderResponse = zOrderRead;
-
-/**
- * Successful Response
- */
-export const zListActiveDeliveriesResponse = zOrderList;
-
-/**
- * Successful Response
- */
 export const zListBoardOrdersResponse = zOrderList;
 
 /**
@@ -1976,26 +1996,6 @@ export const zListOrderHistoryResponse = zOrderPage;
  * Successful Response
  */
 export const zMarkOrdersDisplayedResponse = z.void();
-
-/**
- * Successful Response
- */
-export const zGetCourierStateResponse = zCourierState;
-
-/**
- * Successful Response
- */
-export const zSubmitCourierApplicationResponse = zCourierState;
-
-/**
- * Successful Response
- */
-export const zUpdateCourierPositionResponse = zCourierState;
-
-/**
- * Successful Response
- */
-export const zUploadPingsResponse = zPingResponse;
 
 /**
  * Successful Response
