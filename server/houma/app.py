@@ -9,7 +9,7 @@ from houma.config import Settings
 from houma.error_handlers import add_error_handlers
 from houma.middleware import AppVersionMiddleware, BodySizeErrorMiddleware, RequestContextMiddleware
 from houma.realtime.relay import Relay
-from houma.routes import api_router
+from houma.routes import include_api_routers
 from houma.runtime import Runtime, Services
 
 MAX_BODY_SIZE_BYTES = 128 * 1024
@@ -27,7 +27,11 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
             relay_task.cancel()
         runtime.close_connections()
 
-    app = FastAPI(lifespan=manage_lifespan, openapi_url=None)
+    app = FastAPI(
+        lifespan=manage_lifespan,
+        openapi_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
     app.state.runtime = runtime
     app.state.relay = relay
     # The last one added runs first. A route may raise the body limit with `max_body_size`.
@@ -36,5 +40,5 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.add_middleware(AppVersionMiddleware, minimum_version=settings.minimum_app_version)
     app.add_middleware(RequestContextMiddleware)
     add_error_handlers(app)
-    app.include_router(api_router)
+    include_api_routers(app.router)
     return app

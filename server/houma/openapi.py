@@ -5,6 +5,7 @@ import sys
 from importlib.metadata import version
 from typing import Any
 
+from fastapi import APIRouter
 from fastapi.openapi.utils import get_openapi
 from pydantic import TypeAdapter
 
@@ -17,7 +18,7 @@ from houma.orders.placement_schemas import (
     OutsideDeliveryAreaDetails,
 )
 from houma.realtime.events import ServerEvent
-from houma.routes import api_router
+from houma.routes import include_api_routers
 from houma.sockets.frames import ClientFrame
 
 # Types that no route declares. The app's generator still needs them.
@@ -34,6 +35,8 @@ ADDITIONAL_SCHEMAS: dict[str, Any] = {
 
 
 def build_openapi_document() -> dict[str, Any]:
+    api_router = APIRouter()
+    include_api_routers(api_router)
     document = get_openapi(
         title="Houma",
         version=version("houma-server"),

@@ -12,6 +12,9 @@ from houma.notifications.smtp import SmtpSmsSender
 from houma.runtime import Services, create_socket_push_sender
 from houma.worker import create_worker
 
+# With the default of 700, requests spend much of their time scanning the objects of open sockets.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_services(settings: ProductionSettings) -> Services:
     return Services(SmtpSmsSender(settings), create_socket_push_sender(settings))
@@ -24,6 +27,7 @@ def create_production_app() -> FastAPI:
     app = create_app(settings, create_services(settings))
     # Keeps the imported modules out of every later collection, which would pause requests.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app
 
 

@@ -25,44 +25,42 @@ from houma.sockets.router import router as sockets_router
 from houma.users.router import router as users_router
 from houma.zones.suggestion_router import router as zone_suggestion_router
 
+# Routers are tried in order, so those with the most frequent requests come first.
+ROUTERS = (
+    restaurants_router,
+    menus_router,
+    couriers_router,
+    orders_router,
+    auth_router,
+    users_router,
+    addresses_router,
+    sockets_router,
+    health_router,
+    zone_suggestion_router,
+    restaurant_staff_router,
+    team_router,
+    menu_editor_router,
+    photos_router,
+    staff_orders_router,
+    dispatch_router,
+    fulfillment_router,
+    courier_cash_router,
+    staff_cash_router,
+    accounts_router,
+    admin_router,
+)
+
 
 def get_operation_id(route: APIRoute) -> str:
     """Name the generated client's function after the endpoint."""
     return to_camel(route.name)
 
 
-api_router = APIRouter(
-    generate_unique_id_function=get_operation_id,
-    responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
-)
-
-# Routers are tried in order, so those with the most frequent requests come first.
-api_router.include_router(restaurants_router)
-api_router.include_router(menus_router)
-api_router.include_router(couriers_router)
-api_router.include_router(orders_router)
-
-# Sign-in, users, addresses, sockets and health
-api_router.include_router(auth_router)
-api_router.include_router(users_router)
-api_router.include_router(addresses_router)
-api_router.include_router(sockets_router)
-api_router.include_router(health_router)
-
-# Restaurant management
-api_router.include_router(zone_suggestion_router)
-api_router.include_router(restaurant_staff_router)
-api_router.include_router(team_router)
-api_router.include_router(menu_editor_router)
-api_router.include_router(photos_router)
-
-# Order handling and dispatch
-api_router.include_router(staff_orders_router)
-api_router.include_router(dispatch_router)
-api_router.include_router(fulfillment_router)
-
-# Cash, account deletion and administration
-api_router.include_router(courier_cash_router)
-api_router.include_router(staff_cash_router)
-api_router.include_router(accounts_router)
-api_router.include_router(admin_router)
+def include_api_routers(parent: APIRouter) -> None:
+    """Include each router directly: FastAPI walks a nested group on every request."""
+    for router in ROUTERS:
+        parent.include_router(
+            router,
+            generate_unique_id_function=get_operation_id,
+            responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+        )

@@ -9,6 +9,8 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "ws_max_size": MAX_FRAME_SIZE_BYTES,
     # Compression state would multiply a socket's memory, for frames of 200 bytes.
     "ws_per_message_deflate": False,
+    # The app sends its own heartbeat, and the socket handler closes a silent connection.
+    "ws_ping_interval": None,
     # Longer than the proxy's idle timeout, so that the proxy never reuses a closing connection.
     "timeout_keep_alive": 75,
     "timeout_graceful_shutdown": 15,

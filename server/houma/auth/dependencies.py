@@ -13,11 +13,18 @@ BearerCredentials = Annotated[
 ]
 
 
-def authenticate_request(runtime: AppRuntime, credentials: BearerCredentials) -> Principal:
+async def require_token(credentials: BearerCredentials) -> str:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "header Authorization: Bearer is required")
+    return credentials.credentials
+
+
+UnverifiedToken = Annotated[str, Depends(require_token)]
+
+
+def authenticate_request(runtime: AppRuntime, token: UnverifiedToken) -> Principal:
     with runtime.open_read_session() as session:
-        return authenticate_token(session, runtime.settings, credentials.credentials)
+        return authenticate_token(session, runtime.settings, token)
 
 
 CurrentUser = Annotated[Principal, Depends(authenticate_request)]

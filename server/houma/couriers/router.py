@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Response
 
-from houma.auth.dependencies import CurrentUser
+from houma.auth.dependencies import CurrentUser, UnverifiedToken
+from houma.auth.tokens import authenticate_token
 from houma.couriers.models import Courier
 from houma.couriers.pings import record_pings
 from houma.couriers.schemas import (
@@ -41,8 +42,10 @@ def update_courier_position(runtime: AppRuntime, user: CurrentUser, body: Positi
 
 
 @router.post("/pings", response_model=PingResponse)
-def upload_pings(runtime: AppRuntime, user: CurrentUser, body: PingBatch) -> Response:
+def upload_pings(runtime: AppRuntime, token: UnverifiedToken, body: PingBatch) -> Response:
     """Open to staff drivers too. Without an active delivery, it tells the tracker to stop."""
     with runtime.begin_transaction(is_single_statement=True) as session:
+        # The most frequent request: `CurrentUser` would take a second thread and connection.
+        user = authenticate_token(session, runtime.settings, token)
         is_tracking = record_pings(session, user.id, body)
     return build_json_response(PingResponse(commands=[] if is_tracking else [["stop"]]))
