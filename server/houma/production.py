@@ -13,7 +13,7 @@ from houma.runtime import Services, create_socket_push_sender
 from houma.worker import create_worker
 
 # With the default of 700, requests spend much of their time scanning the objects of open sockets.
-GC_ALLOCATION_THRESHOLD = 50_000
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def create_services(settings: ProductionSettings) -> Services:
