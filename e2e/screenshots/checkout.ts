@@ -71,10 +71,7 @@ test('checkout', async ({ openPhone, location, t }) => {
   await capture(page, 'checkout-outside-area');
 
   await pressButton(page, t('checkout:switchToPickup'));
-  await page
-    .getByText(/Maârif/)
-    .last()
-    .waitFor();
+  await page.getByText(/rue du Marché/).waitFor();
   runSql("UPDATE restaurants SET is_open = false WHERE name = 'Dar Lalla Zhor'");
   await pressButton(page, t('checkout:placeOrder'));
   await capture(page, 'checkout-pickup-closed');
